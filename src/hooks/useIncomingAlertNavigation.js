@@ -1,0 +1,33 @@
+import { useEffect } from "react";
+
+import { useRuntime } from "./useRuntime";
+
+/**
+ * Opens IncomingAlert when a contact's text has sounded the remote siren: on receipt, at launch
+ * and on each return to the foreground. It never covers the countdown's Cancel button.
+ */
+export function useIncomingAlertNavigation(navigationRef) {
+  const { lifecycle, remoteSiren } = useRuntime().services;
+
+  useEffect(() => {
+    let openedReceivedAt = null;
+
+    async function openIncomingAlert() {
+      const incomingAlert = await remoteSiren.getIncomingAlert();
+      if (!incomingAlert || incomingAlert.receivedAt === openedReceivedAt)
+        return;
+      if (!navigationRef.isReady()) return;
+      if (navigationRef.getCurrentRoute().name === "Countdown") return;
+      openedReceivedAt = incomingAlert.receivedAt;
+      navigationRef.navigate("IncomingAlert", undefined, { pop: true });
+    }
+
+    openIncomingAlert();
+    const subscriptions = [
+      navigationRef.addListener("ready", openIncomingAlert),
+      remoteSiren.onIncomingAlert(openIncomingAlert),
+      lifecycle.onChange(openIncomingAlert),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [lifecycle, navigationRef, remoteSiren]);
+}

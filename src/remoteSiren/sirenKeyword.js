@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+export const DEFAULT_SIREN_KEYWORD = "#SOSSIREN#";
+export const MIN_KEYWORD_LENGTH = 8;
+export const MAX_KEYWORD_LENGTH = 20;
+
+function normalizeKeyword(text) {
+  return text
+    .normalize("NFKC")
+    .replace(/[\s\p{Cf}]/gu, "")
+    .toUpperCase();
+}
+
+/** Normalises and validates a typed keyword. Error messages are keys of `sound:keyword.errors`. */
+export const sirenKeywordSchema = z
+  .string()
+  .overwrite(normalizeKeyword)
+  // Characters outside GSM-7 would double the SMS part count of every alert.
+  .regex(/^[A-Z0-9#]*$/, "characters")
+  // The delimiters keep a word or a hashtag in an ordinary text from matching.
+  .regex(/^#[^#]*#$/, "delimiters")
+  .min(MIN_KEYWORD_LENGTH, "tooShort")
+  .max(MAX_KEYWORD_LENGTH, "tooLong")
+  // Android may withhold a text that appears to contain a one-time code.
+  .refine((keyword) => !/\d{4}/.test(keyword), "digits");
