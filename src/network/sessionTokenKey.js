@@ -1,0 +1,2 @@
+/** The `services.secureStorage` key of the session token. */
+export const SESSION_TOKEN_KEY = "sessionToken";
