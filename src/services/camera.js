@@ -1,0 +1,31 @@
+import { CameraView as ExpoCameraView } from "expo-camera";
+import { useImperativeHandle, useRef } from "react";
+import { StyleSheet } from "react-native";
+
+function CameraView({ ref, facing, isFlashOn, onReady, onError }) {
+  const cameraRef = useRef(null);
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      // A shutter sound could reveal a user who is hiding.
+      const { uri, width, height } = await cameraRef.current.takePictureAsync({
+        shutterSound: false,
+      });
+      return { uri, width, height };
+    },
+  }));
+  const enabledFlashMode = facing === "front" ? "screen" : "on";
+
+  return (
+    <ExpoCameraView
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      facing={facing}
+      flash={isFlashOn ? enabledFlashMode : "off"}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={onReady}
+      onMountError={({ message }) => onError(new Error(message))}
+    />
+  );
+}
+
+export const camera = { CameraView };
