@@ -1,0 +1,20 @@
+import { lazy, Suspense } from "react";
+
+const OfflineMap = lazy(() => import("./map/OfflineMap"));
+
+const WEBVIEW_PROPS = {
+  // Selects react-native-webview.
+  useExpoDOMWebView: false,
+  scrollEnabled: false,
+  style: { flex: 1, backgroundColor: "transparent" },
+};
+
+function MapView({ fix, colorScheme }) {
+  return (
+    <Suspense>
+      <OfflineMap fix={fix} colorScheme={colorScheme} dom={WEBVIEW_PROPS} />
+    </Suspense>
+  );
+}
+
+export const map = { MapView };

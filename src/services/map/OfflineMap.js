@@ -1,0 +1,5 @@
+"use dom";
+
+export default function OfflineMap() {
+  return <div />;
+}
