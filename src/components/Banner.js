@@ -1,0 +1,104 @@
+import { StyleSheet, View } from "react-native";
+
+import { radii, sizes, spacing, useAppTheme } from "~/theme";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const DEFAULT_ICONS = {
+  success: "shield-check",
+  warning: "alert",
+  error: "alert-circle",
+  info: "information",
+  neutral: "information",
+  sos: "access-point",
+};
+
+export function Banner({
+  tone = "info",
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+  onPress,
+  style,
+  ...props
+}) {
+  const { tones } = useAppTheme();
+  const content = (
+    <>
+      <Icon name={icon} size={sizes.iconMedium} tone={tone} />
+      <View style={styles.texts}>
+        {title ? (
+          <Text variant="label" tone={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant={title ? "caption" : "label"} tone={tone}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {onPress && !action && (
+        <Icon name="chevron-right" size={sizes.iconMedium} tone={tone} />
+      )}
+    </>
+  );
+
+  return (
+    <View
+      style={[styles.banner, { backgroundColor: tones[tone].container }, style]}
+      {...props}
+    >
+      {onPress ? (
+        <Touchable
+          label={[title, message].filter(Boolean).join(", ")}
+          onPress={onPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action && (
+        <Touchable
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Text variant="label" weight="bold" tone={tone} align="right">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    borderRadius: radii.button,
+    paddingRight: spacing.xs,
+  },
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, paddingVertical: 2 },
+  action: {
+    minWidth: sizes.touchTarget,
+    maxWidth: "36%",
+    justifyContent: "center",
+    paddingRight: spacing.md,
+  },
+});
