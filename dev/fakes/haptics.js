@@ -1,0 +1,3 @@
+export function createFakeHaptics(phone) {
+  return { vibrate: (pattern) => phone.addRecord("vibrations", pattern) };
+}

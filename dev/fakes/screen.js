@@ -1,0 +1,6 @@
+export function createFakeScreen(phone) {
+  return {
+    setKeepAwake: (isKeptAwake) => phone.setState({ isKeptAwake }),
+    hideSplash: () => phone.setState({ isSplashHidden: true }),
+  };
+}
