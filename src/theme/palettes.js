@@ -21,6 +21,7 @@ const GRADIENTS = {
   test: { colors: ["#1864ab", "#0e3c68"], accent: "#14559a" },
   siren: { colors: ["#1c5fd1", "#102d69"], accent: "#14469c" },
   whistle: { colors: ["#0b7285", "#06404b"], accent: "#095c6b" },
+  inactive: { colors: ["#5b6e87", "#43556d"], accent: "#43556d" },
 };
 
 export const LIGHT_PALETTE = {
