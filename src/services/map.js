@@ -6,13 +6,20 @@ const WEBVIEW_PROPS = {
   // Selects react-native-webview.
   useExpoDOMWebView: false,
   scrollEnabled: false,
+  contentInsetAdjustmentBehavior: "never",
   style: { flex: 1, backgroundColor: "transparent" },
 };
 
 function MapView({ fix, colorScheme }) {
   return (
     <Suspense>
-      <OfflineMap fix={fix} colorScheme={colorScheme} dom={WEBVIEW_PROPS} />
+      <OfflineMap
+        lat={fix.lat}
+        lon={fix.lon}
+        accuracyM={fix.accuracyM}
+        colorScheme={colorScheme}
+        dom={WEBVIEW_PROPS}
+      />
     </Suspense>
   );
 }

@@ -1,0 +1,26 @@
+export const MAP_COLORS = {
+  light: {
+    water: "#c3dff3",
+    land: "#f3f1ea",
+    urbanArea: "#e6e1d3",
+    river: "#a9cfec",
+    road: "#e3cba0",
+    border: "#8796ab",
+    label: "#44566e",
+    nearestLabel: "#14263d",
+    marker: "#1864ab",
+    markerOutline: "#ffffff",
+  },
+  dark: {
+    water: "#0b1a2b",
+    land: "#222f41",
+    urbanArea: "#2c3b50",
+    river: "#14304d",
+    road: "#44546b",
+    border: "#7f90a7",
+    label: "#b4c2d4",
+    nearestLabel: "#eef3f9",
+    marker: "#74c0fc",
+    markerOutline: "#ffffff",
+  },
+};
