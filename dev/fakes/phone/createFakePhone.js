@@ -43,6 +43,8 @@ export function createFakePhone(initialState = {}) {
     /** Called when a command arrives while no process runs. It must set a command handler. */
     launchApp: null,
 
+    isProcessRunning: () => appProcess !== null,
+
     startProcess() {
       if (appProcess) phone.killProcess();
       appProcess = createProcess(store);
