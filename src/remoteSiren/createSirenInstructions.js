@@ -1,4 +1,4 @@
-import { DEFAULT_SIREN_KEYWORD } from "./sirenKeyword";
+import { DEFAULT_SIREN_KEYWORD } from "~/stores/schemas";
 
 /**
  * Returns the set-up text that the user shares with a contact. `t` may have any namespace.

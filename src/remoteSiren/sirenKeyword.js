@@ -1,14 +1,12 @@
 import { z } from "zod";
 
-export const DEFAULT_SIREN_KEYWORD = "#SOSSIREN#";
+import { normalizeInput } from "~/contacts/normalizeInput";
+
 export const MIN_KEYWORD_LENGTH = 8;
 export const MAX_KEYWORD_LENGTH = 20;
 
 function normalizeKeyword(text) {
-  return text
-    .normalize("NFKC")
-    .replace(/[\s\p{Cf}]/gu, "")
-    .toUpperCase();
+  return normalizeInput(text).replace(/\s/g, "").toUpperCase();
 }
 
 /** Normalises and validates a typed keyword. Error messages are keys of `sound:keyword.errors`. */

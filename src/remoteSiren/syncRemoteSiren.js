@@ -1,4 +1,5 @@
 import { selectActiveAlert } from "~/alert/selectors";
+import { logError } from "~/runtime/logError";
 
 const MAX_MUTE_DURATION_MS = 24 * 60 * 60 * 1000;
 
@@ -39,7 +40,7 @@ export function subscribeRemoteSiren({ services, stores }) {
     } catch (error) {
       // The next store change retries the write.
       appliedJson = null;
-      console.warn("remoteSiren.configure failed", error);
+      logError(error);
     }
   }
 

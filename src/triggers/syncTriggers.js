@@ -1,5 +1,7 @@
 import { shallow } from "zustand/shallow";
 
+import { logError } from "~/runtime/logError";
+
 function createSosContent({ contactCount, t }) {
   if (contactCount === 0) {
     return {
@@ -17,63 +19,59 @@ function createSosContent({ contactCount, t }) {
 
 /**
  * Keeps the SOS notification, the periodic wake-up and the power button service in line with
- * the stores.
- *
- * `applyTriggers(command)` takes the background command that caused the call, if any. It
- * resolves once the device store shows which triggers are running.
+ * the stores. `applyTriggers()` resolves once the device store shows which triggers are running.
  */
 export function createTriggerSync({ services, stores, i18n, deviceMonitor }) {
   const { background, notifications, permissions, powerButton } = services;
-  let postedContent = null;
+  let postedInputs = null;
   let lastRun = Promise.resolve();
+
+  function getNotificationInputs() {
+    return {
+      contactCount: stores.contacts.getState().contacts.length,
+      language: i18n.language,
+      // The engine handles a posting's trigger id once, so each tap needs a new posting.
+      seenTriggerIds: stores.engine.getState().seenTriggerIds,
+    };
+  }
 
   async function applyNotification(isEnabled) {
     const status = await permissions.getStatus("notifications");
     if (!isEnabled || status !== "granted") {
-      postedContent = null;
       await notifications.hideSos();
       return;
     }
-    const content = createSosContent({
-      contactCount: stores.contacts.getState().contacts.length,
-      t: i18n.t,
-    });
-    if (shallow(content, postedContent) && (await notifications.isSosShown())) {
-      return;
-    }
-    await notifications.showSos(content);
-    postedContent = content;
+    const isShown = await notifications.isSosShown();
+    const inputs = getNotificationInputs();
+    if (isShown && shallow(inputs, postedInputs)) return;
+    await notifications.showSos(
+      createSosContent({ contactCount: inputs.contactCount, t: i18n.t }),
+    );
+    postedInputs = inputs;
   }
 
-  async function applySettings(command) {
-    // A posting has one trigger id, and the engine ignores an id that it has already handled.
-    if (command?.source === "notification") postedContent = null;
-
+  async function applySettings() {
     const { notification, power } = stores.settings.getState().triggers;
-    const results = await Promise.allSettled([
+    const updates = [
       applyNotification(notification),
       powerButton.setEnabled(power),
       background.setPeriodicWakeUp(notification || power),
-    ]);
-    // A failed trigger shows as not running after the refresh, and the next call retries it.
-    for (const { status, reason } of results) {
-      if (status === "rejected") console.warn("Trigger update failed", reason);
-    }
+    ];
+    // A failed trigger shows as not running after the refresh, and the next run retries it.
+    await Promise.all(updates.map((update) => update.catch(logError)));
     await deviceMonitor.refreshDeviceStatus();
   }
 
-  function applyTriggers(command) {
-    const runNext = () => applySettings(command);
-    lastRun = lastRun.then(runNext, runNext);
+  function applyTriggers() {
+    lastRun = lastRun.then(applySettings).catch(logError);
     return lastRun;
   }
 
   function getInputs() {
     return {
+      ...getNotificationInputs(),
       ...stores.settings.getState().triggers,
-      contactCount: stores.contacts.getState().contacts.length,
       permission: stores.device.getState().permissions.notifications,
-      language: i18n.language,
     };
   }
 
@@ -86,9 +84,12 @@ export function createTriggerSync({ services, stores, i18n, deviceMonitor }) {
     applyTriggers();
   }
 
-  const subscriptions = [stores.settings, stores.contacts, stores.device].map(
-    (store) => store.subscribe(handleChange),
-  );
+  const subscriptions = [
+    stores.settings,
+    stores.contacts,
+    stores.device,
+    stores.engine,
+  ].map((store) => store.subscribe(handleChange));
   i18n.on("languageChanged", handleChange);
 
   function dispose() {

@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, useSnackbar } from "~/components";
+import { usePlayingSoundName } from "~/hooks/usePlayingSoundName";
+import { useRuntime } from "~/hooks/useRuntime";
+import { spacing } from "~/theme";
+
+export function AlertActions({ callbackPhone, mapLink }) {
+  const { t } = useTranslation("sound");
+  const { sharing, sound, telephony } = useRuntime().services;
+  const { showSnackbar } = useSnackbar();
+  const isSounding = usePlayingSoundName() !== null;
+
+  async function callSender() {
+    await sound.stop();
+    const isDialled = await telephony.dial(callbackPhone);
+    if (!isDialled) {
+      showSnackbar({
+        message: t("incoming.callFailed", { phone: callbackPhone }),
+      });
+    }
+  }
+
+  async function openMap() {
+    await sound.stop();
+    try {
+      await sharing.openUrl(mapLink);
+    } catch {
+      showSnackbar({ message: t("incoming.mapFailed") });
+    }
+  }
+
+  const linkProps = {
+    variant: isSounding ? "onColorTonal" : "onColor",
+    style: styles.link,
+  };
+
+  return (
+    <>
+      <View style={styles.links}>
+        {callbackPhone && (
+          <Button
+            {...linkProps}
+            icon="phone"
+            label={t("incoming.call")}
+            onPress={callSender}
+          />
+        )}
+        {mapLink && (
+          <Button
+            {...linkProps}
+            icon="map-marker"
+            label={t("incoming.openMap")}
+            onPress={openMap}
+          />
+        )}
+      </View>
+      <Button
+        variant={isSounding ? "onColor" : "onColorText"}
+        size="emergency"
+        icon={isSounding ? "stop" : "volume-off"}
+        label={t(isSounding ? "siren.stop" : "siren.stopped")}
+        isDisabled={!isSounding}
+        onPress={() => sound.stop()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  link: { flexGrow: 1 },
+});

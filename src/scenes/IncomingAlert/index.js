@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card, EmptyState, Icon, Screen, Text } from "~/components";
+import { formatPhoneNumber } from "~/contacts/formatPhoneNumber";
+import { useAppStore } from "~/hooks/useAppStore";
+import { formatDateTime } from "~/i18n/formatTime";
+import { parseIncomingAlert } from "~/remoteSiren/parseIncomingAlert";
+import { sizes, spacing } from "~/theme";
+
+import { AlertActions } from "./AlertActions";
+import { useIncomingAlert } from "./useIncomingAlert";
+
+export function IncomingAlert() {
+  const { t, i18n } = useTranslation("sound");
+  const incomingAlert = useIncomingAlert();
+  const keyword = useAppStore("settings", (state) => state.sirenKeyword);
+
+  if (incomingAlert === undefined) return <Screen gradient="sos" />;
+  if (incomingAlert === null) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="message-text-outline"
+          title={t("incoming.emptyTitle")}
+          message={t("incoming.emptyMessage")}
+        />
+      </Screen>
+    );
+  }
+
+  const { senderName, senderPhone, receivedAt } = incomingAlert;
+  const { body, callbackPhone, mapLink } = parseIncomingAlert(
+    incomingAlert,
+    keyword,
+  );
+  const phoneLabel = senderPhone && formatPhoneNumber(senderPhone);
+  const sender = senderName ?? phoneLabel;
+  const details = [
+    senderName && phoneLabel,
+    formatDateTime(receivedAt, i18n.language),
+  ];
+
+  return (
+    <Screen
+      testID="incoming-alert-screen"
+      gradient="sos"
+      footer={<AlertActions callbackPhone={callbackPhone} mapLink={mapLink} />}
+    >
+      <View style={styles.heading}>
+        <Icon name="alarm-light" size={sizes.touchTarget} tone="onColor" />
+        <Text role="heading" variant="headline" tone="onColor" align="center">
+          {sender
+            ? t("incoming.title", { sender })
+            : t("incoming.unknownTitle")}
+        </Text>
+        <Text tone="onColor" align="center">
+          {details.filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      {body ? (
+        <Card isPadded>
+          <Text selectable variant="bodyLarge">
+            {body}
+          </Text>
+        </Card>
+      ) : null}
+      <Text variant="caption" tone="onColor" align="center">
+        {t(senderName ? "incoming.advice" : "incoming.unknownAdvice")}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm, alignItems: "center", marginBottom: spacing.sm },
+});

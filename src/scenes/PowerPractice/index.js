@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Banner, Button, EmptyState, Icon, Screen } from "~/components";
+import { useAnnouncement } from "~/hooks/useAnnouncement";
+import { sizes, spacing } from "~/theme";
+
+import { usePracticeSession } from "./usePracticeSession";
+
+const REQUIRED_PRESS_COUNT = 5;
+
+const APPEARANCES = {
+  waiting: { icon: "power", tone: "info" },
+  counting: { icon: "power", tone: "info" },
+  complete: { icon: "check-bold", tone: "success" },
+  ended: { icon: "timer-off-outline", tone: "warning" },
+};
+
+function PressIndicator({ pressCount }) {
+  return (
+    <View style={styles.indicator}>
+      {Array.from({ length: REQUIRED_PRESS_COUNT }, (_, index) => (
+        <Icon
+          key={index}
+          name={index < pressCount ? "check-circle" : "circle-outline"}
+          tone={index < pressCount ? "success" : "muted"}
+          size={sizes.iconLarge}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function PowerPractice({ navigation }) {
+  const { t } = useTranslation("triggers");
+  const { status, pressCount, restartSession } = usePracticeSession();
+  const title = t(`practice.${status}Title`, {
+    pressCount,
+    total: REQUIRED_PRESS_COUNT,
+  });
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      testID="power-practice-screen"
+      title={t("practice.title")}
+      footer={
+        <>
+          {status !== "waiting" && (
+            <Button
+              variant="outlined"
+              label={t("practice.restart")}
+              onPress={restartSession}
+            />
+          )}
+          <Button
+            label={t("common:done")}
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
+    >
+      {status !== "ended" && <Banner message={t("practice.notice")} />}
+      <EmptyState
+        {...APPEARANCES[status]}
+        title={title}
+        message={t(`practice.${status}Message`)}
+      >
+        {status !== "ended" && <PressIndicator pressCount={pressCount} />}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexDirection: "row", gap: spacing.sm, marginTop: spacing.sm },
+});
