@@ -21,7 +21,7 @@ button:active { opacity: 0.8; }
 </head>
 <body class="page" style="margin:0;background:#f0f4f8;color:#14263d">
 <div style="max-width:560px;margin:0 auto;padding:24px 16px;font:16px/1.5 'Open Sans',-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;overflow-wrap:anywhere;word-break:break-word">
-<p style="margin:0 4px 16px;font-size:21px;font-weight:800"><span aria-hidden="true" style="color:#e03131">&#10038;</span> Wayflare</p>
+<p style="margin:0 4px 16px;font-size:21px;font-weight:800"><span aria-hidden="true" style="color:#e03131">&#10040;</span> Wayflare</p>
 <div class="card" role="main" style="padding:24px;background:#ffffff;border:1px solid #dbe3ec;border-radius:20px">
 <h1 style="margin:0 0 12px;font-size:21px;line-height:1.3">{% block heading %}{{ subject }}{% endblock %}</h1>
 {% block content %}{% endblock %}
