@@ -6,11 +6,6 @@ const sortedCountriesByLanguage = new Map();
 const getSortKey = ({ code }, language) =>
   normalizeName(getCountryName(code, language));
 
-/** Returns the upper-case letter that `country` is listed under in `language`. */
-export function getIndexLetter(country, language) {
-  return getSortKey(country, language)[0].toUpperCase();
-}
-
 /** Returns every country in the alphabetical order of its name in `language`. */
 export function getSortedCountries(language) {
   if (!sortedCountriesByLanguage.has(language)) {
@@ -21,4 +16,15 @@ export function getSortedCountries(language) {
     sortedCountriesByLanguage.set(language, sortedCountries);
   }
   return sortedCountriesByLanguage.get(language);
+}
+
+/** Returns `[letter, countries]` pairs, keeping the order of `countries`. */
+export function groupByIndexLetter(countries, language) {
+  const countriesByLetter = new Map();
+  for (const country of countries) {
+    const letter = getSortKey(country, language)[0].toUpperCase();
+    if (!countriesByLetter.has(letter)) countriesByLetter.set(letter, []);
+    countriesByLetter.get(letter).push(country);
+  }
+  return [...countriesByLetter];
 }

@@ -1,8 +1,7 @@
 import { getCountry } from "~/countries/countries";
 
-import { selectUsableFix } from "./selectUsableFix";
+import { isFreshFix, selectUsableFix } from "./selectUsableFix";
 
-const FRESH_FIX_MAX_AGE_MS = 10 * 60_000;
 const RELIABLE_FIX_MAX_AGE_MS = 60 * 60_000;
 
 /**
@@ -13,7 +12,11 @@ const RELIABLE_FIX_MAX_AGE_MS = 60 * 60_000;
  * @property {string | null} takenAt The time of the fix, for the sources "fix" and "ip".
  */
 
-function createCandidate(code, source, { isGuess = false, takenAt = null }) {
+function createCandidate(
+  code,
+  source,
+  { isGuess = false, takenAt = null } = {},
+) {
   return getCountry(code) ? { code, source, isGuess, takenAt } : null;
 }
 
@@ -25,10 +28,8 @@ function createCandidate(code, source, { isGuess = false, takenAt = null }) {
  */
 export function detectCountry({ location, device, nowMs }) {
   const { fix } = location;
-  // A fix dated in the future, after a clock change, is no fresher than an old one.
-  const fixAgeMs = fix ? Math.abs(nowMs - Date.parse(fix.takenAt)) : Infinity;
   const fixCountry = createCandidate(fix?.countryCode, "fix", {
-    isGuess: fixAgeMs > RELIABLE_FIX_MAX_AGE_MS,
+    isGuess: nowMs - Date.parse(fix?.takenAt) > RELIABLE_FIX_MAX_AGE_MS,
     takenAt: fix?.takenAt,
   });
   const ipFix = selectUsableFix({
@@ -38,8 +39,8 @@ export function detectCountry({ location, device, nowMs }) {
   });
 
   return (
-    (fixAgeMs <= FRESH_FIX_MAX_AGE_MS ? fixCountry : null) ??
-    createCandidate(device.networkCountryCode, "network", {}) ??
+    (isFreshFix(fix, nowMs) ? fixCountry : null) ??
+    createCandidate(device.networkCountryCode, "network") ??
     fixCountry ??
     createCandidate(ipFix?.countryCode, "ip", {
       isGuess: true,
@@ -69,5 +70,5 @@ export function resolveCountry(state) {
   const chosenCode = isChosenCountryExpired(state)
     ? null
     : state.location.chosenCountry?.code;
-  return createCandidate(chosenCode, "chosen", {}) ?? detectCountry(state);
+  return createCandidate(chosenCode, "chosen") ?? detectCountry(state);
 }

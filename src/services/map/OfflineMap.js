@@ -5,15 +5,17 @@ import "./map.css";
 
 import { useEffect, useRef } from "react";
 
+import { DARK_PALETTE, LIGHT_PALETTE } from "~/theme/palettes";
+
 import { createMap } from "./createMap";
-import { MAP_COLORS } from "./mapColors";
 
 // Runs in a WebView, from a bundle of its own. The tiles are imported rather than fetched
 // because a release build loads this page from file://.
 export default function OfflineMap({ lat, lon, accuracyM, colorScheme }) {
   const elementRef = useRef(null);
   const mapRef = useRef(null);
-  const colors = MAP_COLORS[colorScheme];
+  const palette = colorScheme === "dark" ? DARK_PALETTE : LIGHT_PALETTE;
+  const colors = palette.map;
 
   useEffect(() => {
     mapRef.current = createMap(elementRef.current, colors);
@@ -32,7 +34,7 @@ export default function OfflineMap({ lat, lon, accuracyM, colorScheme }) {
         "--water": colors.water,
         "--land": colors.land,
         "--label": colors.label,
-        "--nearest-label": colors.nearestLabel,
+        "--marker-label": palette.colors.text,
       }}
     >
       <div ref={elementRef} />

@@ -7,8 +7,8 @@ const TILE_SIZE_PX = 256;
 // In painting order. A layer with `widthPx` is a line; the others are filled.
 const LAYER_STYLES = [
   { name: "land", color: "land" },
-  { name: "urbanAreas", color: "urbanArea" },
-  { name: "rivers", color: "river", widthPx: 1.2 },
+  { name: "urbanAreas", color: "urban" },
+  { name: "rivers", color: "water", widthPx: 1.6 },
   { name: "lakes", color: "water" },
   { name: "roads", color: "road", widthPx: 1 },
   { name: "borders", color: "border", widthPx: 1.3 },

@@ -1,9 +1,9 @@
 const LABEL_HEIGHT_PX = 16;
 const DOT_GAP_PX = 6;
 const SIDE_MARGIN_PX = 8;
-// Leaves room for the scale bar above and the attribution below.
+// Leave room for the scale bar and attribution above, and the panel that overlaps below.
 const TOP_MARGIN_PX = 30;
-const BOTTOM_MARGIN_PX = 44;
+const BOTTOM_MARGIN_PX = 28;
 const LABEL_SPACING_PX = 20;
 const MARKER_RADIUS_PX = 16;
 const MAX_LABEL_COUNT = 18;

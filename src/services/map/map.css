@@ -44,7 +44,7 @@
   transform: translateX(-50%);
   font-size: 14px;
   font-weight: 700;
-  color: var(--nearest-label);
+  color: var(--marker-label);
 }
 
 .offline-map .leaflet-control-scale-line {

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { ConfirmDialog, Icon, Text, Touchable } from "~/components";
+import { useRuntime } from "~/hooks/useRuntime";
+import { radii, sizes, spacing, useAppTheme } from "~/theme";
+
+// Fits "Ambulance" or five digits at the default text size. Larger text wraps the row.
+const MIN_WIDTH = 84;
+
+/** Opens the dialler with `number`, or offers to copy it on a device that cannot call. */
+export function CallButton({ number, caption, label, icon, tone, isLarge }) {
+  const { t } = useTranslation("countries");
+  const { telephony, sharing } = useRuntime().services;
+  const { tones } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const [hasDialFailed, setHasDialFailed] = useState(false);
+
+  async function dialNumber() {
+    setHasDialFailed(!(await telephony.dial(number)));
+  }
+
+  async function copyNumber() {
+    await sharing.copyText(number);
+    setHasDialFailed(false);
+  }
+
+  return (
+    <>
+      <Touchable
+        label={label}
+        hint={t("call.hint")}
+        onPress={dialNumber}
+        style={[
+          styles.button,
+          isLarge && styles.largeButton,
+          {
+            flexBasis: MIN_WIDTH * fontScale,
+            backgroundColor: tones[tone].container,
+          },
+        ]}
+      >
+        <View style={styles.numberRow}>
+          <Icon name={icon} size={sizes.iconMedium} tone={tone} />
+          <Text variant="number" tone={tone}>
+            {number}
+          </Text>
+        </View>
+        {caption ? (
+          <Text variant="captionStrong" tone={tone} align="center">
+            {caption}
+          </Text>
+        ) : null}
+      </Touchable>
+      {hasDialFailed && (
+        <ConfirmDialog
+          isVisible
+          icon="phone-off"
+          title={t("cannotDial.title", { number })}
+          message={t("cannotDial.message")}
+          confirmLabel={t("cannotDial.copy")}
+          cancelLabel={t("common:close")}
+          onConfirm={copyNumber}
+          onDismiss={() => setHasDialFailed(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minHeight: sizes.button,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  largeButton: { minHeight: sizes.emergencyButton + spacing.sm },
+  numberRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+});
