@@ -1,0 +1,78 @@
+import { logError } from "./logError";
+
+const PERMISSION_NAMES = [
+  "location",
+  "backgroundLocation",
+  "sendSms",
+  "receiveSms",
+  "notifications",
+  "camera",
+  "contacts",
+];
+
+/** Mirrors the phone's state into the device store. */
+export function createDeviceMonitor({ services, stores }) {
+  const { setState } = stores.device;
+
+  function storePermission(name, status) {
+    setState(({ permissions }) => ({
+      permissions: { ...permissions, [name]: status },
+    }));
+  }
+
+  async function refreshTelephony() {
+    setState(await services.telephony.getStatus());
+  }
+
+  async function refreshConnectivity() {
+    setState({ isOnline: await services.network.isOnline() });
+  }
+
+  const refreshers = [
+    refreshTelephony,
+    refreshConnectivity,
+    async () =>
+      setState({ batteryPercent: await services.device.getBatteryPercent() }),
+    async () =>
+      setState({
+        isLocationServiceEnabled: await services.location.isServiceEnabled(),
+      }),
+    async () =>
+      setState({ restrictions: await services.restrictions.getStatus() }),
+    async () =>
+      setState({
+        isSosNotificationShown: await services.notifications.isSosShown(),
+      }),
+    async () =>
+      setState({
+        isPowerButtonRunning: await services.powerButton.isRunning(),
+      }),
+    ...PERMISSION_NAMES.map(
+      (name) => async () =>
+        storePermission(name, await services.permissions.getStatus(name)),
+    ),
+  ];
+
+  return {
+    refreshTelephony,
+    refreshConnectivity,
+
+    /** Never rejects: a failed query keeps its previous value. */
+    async refreshDeviceStatus() {
+      await Promise.all(refreshers.map((refresh) => refresh().catch(logError)));
+      setState({ isLoaded: true });
+    },
+
+    /** Asks for the permission, or opens system settings if it is blocked. Returns its status. */
+    async requestPermission(name) {
+      let status = await services.permissions.getStatus(name);
+      if (status === "blocked") {
+        await services.permissions.openSettings();
+      } else {
+        status = await services.permissions.request(name);
+      }
+      storePermission(name, status);
+      return status;
+    },
+  };
+}
