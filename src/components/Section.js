@@ -6,7 +6,7 @@ import { Text } from "./Text";
 
 export function Section({ title, footnote, style, children }) {
   return (
-    <View style={[styles.section, style]}>
+    <View style={[styles.section, title && styles.titled, style]}>
       {title ? (
         <Text
           role="heading"
@@ -29,6 +29,7 @@ export function Section({ title, footnote, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.xs },
+  section: { gap: spacing.sm },
+  titled: { marginTop: spacing.xs },
   text: { paddingHorizontal: spacing.xs },
 });

@@ -11,7 +11,6 @@ function createTextStyle(weight, fontSize, lineHeight) {
 }
 
 export const typography = {
-  countdown: createTextStyle("extraBold", 132, 160),
   display: createTextStyle("extraBold", 56, 68),
   headline: createTextStyle("bold", 27, 34),
   title: createTextStyle("bold", 21, 28),

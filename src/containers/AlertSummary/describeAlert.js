@@ -1,0 +1,98 @@
+import {
+  countAlertedContacts,
+  getAlertState,
+  listFirstDeliveries,
+} from "~/alert/selectors";
+import { isPending } from "~/delivery/delivery";
+import { formatClockTime } from "~/i18n/formatTime";
+
+const END_APPEARANCES = {
+  cancelled: { tone: "neutral", icon: "close-circle-outline" },
+  stopped: { tone: "neutral", icon: "stop-circle-outline" },
+  safe: { tone: "success", icon: "shield-check" },
+  replaced: { tone: "neutral", icon: "swap-horizontal" },
+  expired: { tone: "neutral", icon: "timer-sand-complete" },
+};
+
+const PROGRESS_ICONS = {
+  countdown: "timer-outline",
+  alerted: "access-point",
+  sending: "send-outline",
+  waiting: "clock-outline",
+  inComposer: "message-text-outline",
+  openedInComposer: "message-question-outline",
+  unconfirmed: "help-circle-outline",
+  failed: "alert-circle",
+};
+
+function getProgress(alert, alertedCount) {
+  const deliveries = listFirstDeliveries(alert);
+  const pendingDeliveries = deliveries.filter(isPending);
+  const unknownDelivery = deliveries.find(({ state }) => state === "unknown");
+  if (getAlertState(alert) === "countdown") return "countdown";
+  if (alertedCount > 0) return "alerted";
+  if (pendingDeliveries.some(({ usesComposer }) => usesComposer))
+    return "inComposer";
+  if (pendingDeliveries.some(({ error }) => !error)) return "sending";
+  if (pendingDeliveries.length > 0) return "waiting";
+  if (unknownDelivery)
+    return unknownDelivery.usesComposer ? "openedInComposer" : "unconfirmed";
+  return "failed";
+}
+
+function describeSentAlert(alert, counts, { t, language }) {
+  const [firstSentAt] = listFirstDeliveries(alert)
+    .filter(({ state }) => state === "sent")
+    .map(({ sentAt }) => sentAt)
+    .sort();
+  const { fix } = alert.content;
+  const fixKey =
+    fix?.source === "ip" ? "sentWithApproximateLocation" : "sentWithLocation";
+  return {
+    title: t(alert.testMode ? "summary.testSent" : "summary.alerted", counts),
+    message: t(`summary.${fix ? fixKey : "sentWithoutLocation"}`, {
+      time: formatClockTime(firstSentAt, language),
+    }),
+  };
+}
+
+/**
+ * Describes the outcome of `alert` in the user's words. `t` is bound to the alert namespace.
+ *
+ * @returns {{ tone: string, icon: string, title: string, message: string }}
+ */
+export function describeAlert(alert, { t, language }) {
+  const { alertedCount, contactCount } = countAlertedContacts(alert);
+  const counts = { alertedCount, count: contactCount };
+
+  if (alert.endReason in END_APPEARANCES) {
+    const reachKey =
+      getAlertState(alert) === "cancelled"
+        ? "summary.nothingSent"
+        : "summary.hadAlerted";
+    return {
+      ...END_APPEARANCES[alert.endReason],
+      title: t(`summary.ended.${alert.endReason}`),
+      message: t(reachKey, counts),
+    };
+  }
+
+  const progress = getProgress(alert, alertedCount);
+  const activeTone = alert.testMode ? "info" : "sos";
+  const appearance = {
+    tone: progress === "failed" ? "error" : activeTone,
+    icon: PROGRESS_ICONS[progress],
+  };
+  if (progress === "alerted") {
+    return {
+      ...appearance,
+      ...describeSentAlert(alert, counts, { t, language }),
+    };
+  }
+  const context = alert.testMode ? "test" : undefined;
+  return {
+    ...appearance,
+    title: t(`summary.${progress}.title`, { context }),
+    message: t(`summary.${progress}.message`, { context }),
+  };
+}

@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmDialog } from "~/components";
+import { useAppStore } from "~/hooks/useAppStore";
+import { useRuntime } from "~/hooks/useRuntime";
+
+import { HoldButton } from "./HoldButton";
+
+export function SosButton({ onAddContact }) {
+  const { t } = useTranslation("home");
+  const { stores } = useRuntime();
+  const hasContacts = useAppStore(
+    "contacts",
+    (state) => state.contacts.length > 0,
+  );
+  const isEnabled = useAppStore("settings", (state) => state.triggers.button);
+  const isTestMode = useAppStore(
+    "settings",
+    (state) => state.testModeUntilMs !== null,
+  );
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function enableButton() {
+    stores.settings.setState(({ triggers }) => ({
+      triggers: { ...triggers, button: true },
+    }));
+  }
+
+  const obstacle = [
+    !isEnabled && {
+      name: "buttonOff",
+      icon: "gesture-tap-hold",
+      resolve: enableButton,
+    },
+    !hasContacts && {
+      name: "noContacts",
+      icon: "account-heart-outline",
+      resolve: onAddContact,
+    },
+  ].find(Boolean);
+  const enabledMode = isTestMode ? "test" : "sos";
+
+  return (
+    <>
+      <HoldButton
+        mode={isEnabled ? enabledMode : "off"}
+        onBlockedPress={obstacle && (() => setIsDialogVisible(true))}
+      />
+      {obstacle && (
+        <ConfirmDialog
+          isVisible={isDialogVisible}
+          icon={obstacle.icon}
+          title={t(`${obstacle.name}.title`)}
+          message={t(`${obstacle.name}.message`)}
+          confirmLabel={t(`${obstacle.name}.confirm`)}
+          cancelLabel={t("common:notNow")}
+          onConfirm={() => {
+            setIsDialogVisible(false);
+            obstacle.resolve();
+          }}
+          onDismiss={() => setIsDialogVisible(false)}
+        />
+      )}
+    </>
+  );
+}

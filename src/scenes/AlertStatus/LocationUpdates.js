@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { getLocationUpdateState, listFirstDeliveries } from "~/alert/selectors";
+import { Button, Card, ListRow } from "~/components";
+import { hasLeftPhone, isDirectSms } from "~/delivery/delivery";
+import { useAppStore } from "~/hooks/useAppStore";
+import { useNow } from "~/hooks/useNow";
+import { useRuntime } from "~/hooks/useRuntime";
+import { formatClockTime } from "~/i18n/formatTime";
+import { spacing } from "~/theme";
+
+function getUpdateMode(reachedDeliveries, canRunInBackground) {
+  if (reachedDeliveries.some(isDirectSms)) return "automatic";
+  if (!reachedDeliveries.some(({ channel }) => channel === "email"))
+    return "manual";
+  return canRunInBackground ? "automatic" : "foreground";
+}
+
+export function LocationUpdates({ alert }) {
+  const { t, i18n } = useTranslation("alert");
+  const { engine, services } = useRuntime();
+  const updateState = getLocationUpdateState(
+    alert,
+    useAppStore("settings"),
+    useNow(10_000),
+  );
+  const reachedDeliveries = listFirstDeliveries(alert).filter(hasLeftPhone);
+  if (updateState === "off" || reachedDeliveries.length === 0) return null;
+
+  const mode = getUpdateMode(
+    reachedDeliveries,
+    services.background.isAvailable,
+  );
+  const isPaused = updateState === "paused" && mode !== "manual";
+  const key = isPaused ? "paused" : mode;
+  const lastSentAt = alert.deliveries.findLast(
+    ({ kind, state }) => kind === "location" && state === "sent",
+  )?.sentAt;
+  const lastUpdate =
+    lastSentAt &&
+    t("updates.lastSent", { time: formatClockTime(lastSentAt, i18n.language) });
+
+  return (
+    <Card>
+      <ListRow
+        icon={isPaused ? "map-marker-off-outline" : "map-marker-path"}
+        title={t(`updates.${key}.title`)}
+        subtitle={[t(`updates.${key}.message`), lastUpdate]
+          .filter(Boolean)
+          .join(" ")}
+        trailing={
+          isPaused && (
+            <Button
+              variant="tonal"
+              size="compact"
+              label={t("updates.resume")}
+              onPress={() => engine.resumeLocationUpdates()}
+            />
+          )
+        }
+      />
+      {reachedDeliveries.some(({ usesComposer }) => usesComposer) && (
+        <Button
+          variant="tonal"
+          size="compact"
+          icon="message-text-outline"
+          label={t("updates.textLocation")}
+          onPress={() => engine.textCurrentLocation()}
+          style={styles.button}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+});
