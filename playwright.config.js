@@ -1,0 +1,9 @@
+import { defineConfig } from "@playwright/test";
+
+import { sharedConfig } from "./e2e/support/sharedConfig";
+
+export default defineConfig({
+  ...sharedConfig,
+  testDir: "e2e",
+  testIgnore: "screenshots/**",
+});
