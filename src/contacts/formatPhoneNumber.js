@@ -9,3 +9,8 @@ export function formatPhoneNumber(phone) {
 export function getPhoneRegion(phone) {
   return parsePhoneNumberFromString(phone)?.country ?? null;
 }
+
+/** Lists the stored number and address of `contact` on one line. */
+export function formatDestinations({ phone, email }) {
+  return [phone && formatPhoneNumber(phone), email].filter(Boolean).join(" · ");
+}

@@ -1,0 +1,21 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp } from "../../../dev/testing/renderApp";
+
+it("shows the app's version", async () => {
+  const app = await renderApp({ route: "About" });
+
+  expect(
+    screen.getByText(`Version ${app.services.device.appVersion}`),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  /GeoNames \(CC BY 4\.0\)/,
+  /GeoLite2 data created by MaxMind/,
+  /Wikipedia/,
+])("shows the attribution %s", async (attribution) => {
+  await renderApp({ route: "About" });
+
+  expect(screen.getByText(attribution)).toBeOnTheScreen();
+});

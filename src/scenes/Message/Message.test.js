@@ -1,0 +1,225 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+
+import { CONTACTS } from "../../../dev/sampleData";
+import { renderApp } from "../../../dev/testing/renderApp";
+
+const DEFAULT_TEXT =
+  "I need help. Please call me now, and call the police if I don't answer.";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const advanceTime = (durationMs) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+const getPreview = () => screen.getByTestId("message-preview");
+const getTextField = () => screen.getByLabelText("Your emergency message");
+const pressButton = (name) =>
+  userEvent.press(screen.getByRole("button", { name }));
+
+function openEditor(options) {
+  return renderApp({
+    route: "Message",
+    platform: "android",
+    contacts: [CONTACTS.smsOnly],
+    ...options,
+  });
+}
+
+async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(1000);
+}
+
+const enterMessage = (text) => enterText("Your emergency message", text);
+
+async function sendAlert(app) {
+  await act(() => app.engine.startAlert({ trigger: "button" }));
+  await advanceTime(6000);
+  return app.phone.getState().sentTexts[0].text;
+}
+
+describe("the message", () => {
+  it("starts as the default", async () => {
+    await openEditor();
+
+    expect(getTextField()).toHaveDisplayValue(DEFAULT_TEXT);
+  });
+
+  it("is sent exactly as previewed", async () => {
+    jest.setSystemTime(new Date("2026-01-10T20:47:00Z"));
+    const app = await openEditor({ contacts: [CONTACTS.withSiren] });
+    await enterMessage("Come to the hotel.");
+    const text = await sendAlert(app);
+
+    await app.goBack();
+
+    expect(text).toMatch(/^Come to the hotel\./);
+    expect(getPreview()).toHaveTextContent(text);
+  });
+
+  it("falls back to the default when emptied", async () => {
+    const app = await openEditor({
+      settings: { messageText: "Come to the hotel." },
+    });
+
+    await enterMessage(" ");
+
+    expect(
+      screen.getByText("Left empty, this standard message is sent."),
+    ).toBeOnTheScreen();
+    expect(await sendAlert(app)).toContain(DEFAULT_TEXT);
+  });
+
+  it("keeps 20,000 characters across a restart", async () => {
+    const text = "Help me. ".repeat(2300).slice(0, 20_000);
+    const app = await openEditor();
+    await enterMessage(text);
+
+    await app.restart();
+    await app.navigate("Message");
+
+    expect(getTextField().props.value).toBe(text);
+  });
+
+  it("is previewed in full on request when it is long", async () => {
+    const text = `${"a".repeat(500)} middle ${"b".repeat(500)}`;
+    await openEditor({ settings: { messageText: text } });
+    expect(getPreview()).not.toHaveTextContent(/middle/);
+
+    await pressButton("Show the whole message");
+
+    expect(getPreview()).toHaveTextContent(text, { exact: false });
+  });
+
+  it("is not measured again on each keystroke", async () => {
+    const app = await openEditor();
+    const previewAlert = jest.spyOn(app.engine, "previewAlert");
+
+    ["H", "He", "Hel", "Help"].forEach((text) =>
+      fireEvent.changeText(getTextField(), text),
+    );
+
+    expect(previewAlert).not.toHaveBeenCalled();
+  });
+});
+
+describe("autosave", () => {
+  it("says Saved only after the write", async () => {
+    await openEditor();
+
+    fireEvent.changeText(getTextField(), "Help");
+    expect(screen.getByText("Saving…")).toBeOnTheScreen();
+    await advanceTime(1000);
+
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+  });
+
+  it("reports a storage failure", async () => {
+    const app = await openEditor();
+    await app.setPhoneState({ hasStorageWriteFailure: true });
+    jest.spyOn(console, "error").mockImplementation(() => {});
+
+    await enterMessage("Help");
+
+    expect(screen.getByText("Not saved")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Your phone couldn't store this"),
+    ).toBeOnTheScreen();
+    console.error.mockRestore();
+  });
+
+  it.each([
+    ["the screen is closed", (app) => app.goBack()],
+    ["the app is left", (app) => app.setPhoneState({ isForeground: false })],
+  ])("writes at once when %s", async (_, leaveEditor) => {
+    const app = await openEditor();
+    fireEvent.changeText(getTextField(), "Help");
+
+    await leaveEditor(app);
+
+    expect(app.stores.settings.getState().messageText).toBe("Help");
+  });
+});
+
+describe("the part count", () => {
+  it("warns only above 5 parts", async () => {
+    await openEditor({ settings: { includeLocation: false } });
+
+    await enterMessage("a".repeat(650));
+    expect(screen.getByText("About 5 texts per contact")).toBeOnTheScreen();
+    expect(screen.queryByText("This is a long message")).toBeNull();
+
+    await enterMessage("a".repeat(800));
+    expect(screen.getByText("About 6 texts per contact")).toBeOnTheScreen();
+    expect(screen.getByText("This is a long message")).toBeOnTheScreen();
+  });
+
+  it("warns about 2,000 characters, which a test alert sends whole", async () => {
+    const text = "0123456789".repeat(200);
+    const app = await openEditor();
+    await enterMessage(text);
+    expect(
+      screen.getByText(/It goes out as 14 texts to each contact/),
+    ).toBeOnTheScreen();
+
+    await pressButton("Send a test alert");
+    await pressButton("Send the test");
+    await advanceTime(6000);
+
+    expect(app.phone.getState().sentTexts).toMatchObject([
+      {
+        phone: "+33639980001",
+        text: expect.stringContaining(text),
+        partCount: 14,
+      },
+    ]);
+  });
+});
+
+describe("the name", () => {
+  it("signs the alert, across a restart", async () => {
+    const app = await openEditor();
+    await enterText("Your name", " Alex ");
+
+    await app.restart();
+
+    expect(await sendAlert(app)).toContain("\nAlex,");
+  });
+
+  it("is refused above 60 characters", async () => {
+    const app = await openEditor({ settings: { userName: "Alex" } });
+
+    await enterText("Your name", "a".repeat(61));
+
+    expect(screen.getByText("Use at most 60 characters.")).toBeOnTheScreen();
+    expect(app.stores.settings.getState().userName).toBe("Alex");
+  });
+});
+
+describe.each([
+  ["Include my location", /maps\.google\.com/],
+  ["Include battery level", /battery 64%/],
+])("%s", (name, pattern) => {
+  it("removes its part from the preview when turned off", async () => {
+    await openEditor();
+    expect(getPreview()).toHaveTextContent(pattern);
+
+    await userEvent.press(screen.getByRole("switch", { name }));
+
+    expect(getPreview()).not.toHaveTextContent(pattern);
+  });
+
+  it("stays out of the alert after a restart", async () => {
+    const app = await openEditor();
+    await userEvent.press(screen.getByRole("switch", { name }));
+
+    await app.restart();
+
+    expect(await sendAlert(app)).not.toMatch(pattern);
+  });
+});
