@@ -4,7 +4,7 @@ import { useRuntime } from "./useRuntime";
 
 /**
  * Opens IncomingAlert when a contact's text has sounded the remote siren: on receipt, at launch
- * and on each return to the foreground. It never covers the countdown's Cancel button.
+ * and on each return to the foreground. It waits for a countdown, whose Cancel must stay in view.
  */
 export function useIncomingAlertNavigation(navigationRef) {
   const { lifecycle, remoteSiren } = useRuntime().services;
@@ -25,6 +25,7 @@ export function useIncomingAlertNavigation(navigationRef) {
     openIncomingAlert();
     const subscriptions = [
       navigationRef.addListener("ready", openIncomingAlert),
+      navigationRef.addListener("state", openIncomingAlert),
       remoteSiren.onIncomingAlert(openIncomingAlert),
       lifecycle.onChange(openIncomingAlert),
     ];

@@ -41,6 +41,10 @@ export function RemoteSiren() {
   });
   const typedKeyword = useWatch({ control, name: "keyword" });
   const { discardDialog } = useDiscardGuard(formState.isDirty);
+  const isAvailable = useAppStore(
+    "device",
+    (state) => state.permissions.receiveSms !== "unavailable",
+  );
   const unavailableReason = services.background.isAvailable ? "build" : "ios";
 
   const saveKeyword = handleSubmit((values) => {
@@ -66,7 +70,7 @@ export function RemoteSiren() {
         )
       }
     >
-      {services.remoteSiren.isAvailable ? (
+      {isAvailable ? (
         <ReceiverSettings />
       ) : (
         <Banner

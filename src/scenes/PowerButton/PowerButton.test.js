@@ -1,0 +1,108 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { CONTACTS } from "../../../dev/sampleData";
+import { renderApp } from "../../../dev/testing/renderApp";
+
+const ENABLED = { triggers: { button: true, notification: true, power: true } };
+
+const pressControl = (role, name) =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+function renderPowerButton(options) {
+  return renderApp({
+    route: "PowerButton",
+    platform: "android",
+    contacts: [CONTACTS.smsOnly],
+    ...options,
+  });
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it("cannot be turned on before the question on Android's call is answered", async () => {
+  await renderPowerButton();
+
+  expect(screen.getByRole("button", { name: "Turn on" })).toBeDisabled();
+});
+
+it("opens Android's emergency setting", async () => {
+  const app = await renderPowerButton();
+
+  await pressControl("button", "Open Android's setting");
+
+  expect(app.phone.getState().openedSettings).toEqual(["systemEmergency"]);
+});
+
+it("starts a countdown on 5 presses after a restart once turned on", async () => {
+  const app = await renderPowerButton();
+  await pressControl("radio", "Yes, it is off");
+  await pressControl("button", "Turn on");
+  await app.restart();
+
+  await act(async () => {
+    app.phone.pressPowerButton();
+  });
+
+  expect(app.getRouteName()).toBe("Countdown");
+});
+
+it("opens practice only after the confirmation", async () => {
+  const app = await renderPowerButton({ settings: ENABLED });
+  expect(screen.getByRole("button", { name: "Practise" })).toBeDisabled();
+
+  await pressControl("radio", "Yes, it is off");
+  await pressControl("button", "Practise");
+
+  expect(app.getRouteName()).toBe("PowerPractice");
+});
+
+it("advises against the trigger, without practice, where Android's call stays on", async () => {
+  await renderPowerButton();
+
+  await pressControl("radio", "My phone won't let me turn it off");
+  await pressControl("button", "Turn on anyway");
+
+  expect(
+    screen.getByText("We advise against this on your phone"),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Practise" })).toBeNull();
+});
+
+it("requests background location after the foreground permission", async () => {
+  const app = await renderPowerButton({
+    settings: ENABLED,
+    permissions: {
+      location: "undetermined",
+      backgroundLocation: "undetermined",
+    },
+  });
+
+  await pressControl("button", "Allow");
+
+  expect(app.phone.getState().permissionRequests).toEqual([
+    "location",
+    "backgroundLocation",
+  ]);
+  expect(screen.queryByText("Location while locked (optional)")).toBeNull();
+});
+
+it("links a stopped service to the battery setting", async () => {
+  const app = await renderPowerButton({
+    settings: ENABLED,
+    isPowerButtonStartRefused: true,
+  });
+
+  await pressControl("button", "Open settings");
+
+  expect(app.phone.getState().openedSettings).toEqual(["battery"]);
+});
+
+it("stays on as the last trigger", async () => {
+  const app = await renderPowerButton({
+    settings: { triggers: { button: false, notification: false, power: true } },
+  });
+
+  await pressControl("button", "Turn off");
+
+  expect(app.phone.getState().isPowerButtonRunning).toBe(true);
+});
