@@ -46,6 +46,7 @@ module.exports = defineConfig([
       ...JEST_FILES,
     ],
     languageOptions: { globals: globals.node },
+    rules: { "expo/no-env-var-destructuring": "off" },
   },
   {
     // These scripts have their own package.json, which `npm ci` does not install.

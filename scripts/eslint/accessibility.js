@@ -9,7 +9,8 @@ function createRequiredPropRule(namePattern, props) {
   };
 }
 
-const LABEL_PROPS = ["accessibilityLabel", "aria-label"];
+// The components in src/components take `label`.
+const LABEL_PROPS = ["accessibilityLabel", "aria-label", "label"];
 const HIDING_PROPS = ["accessible", "aria-hidden"];
 
 module.exports = {

@@ -1,13 +1,13 @@
-/** Each layer may import the ones after it. */
+/** Each layer may import itself and the ones after it. */
 const UI_LAYERS = [
-  "app",
-  "navigation",
-  "scenes",
-  "containers",
-  "components",
-  "hooks",
-  "theme",
+  ["app"],
+  ["navigation"],
+  ["scenes"],
+  ["containers"],
+  ["components", "hooks"],
+  ["theme"],
 ];
+const UI_DIRECTORIES = UI_LAYERS.flat();
 
 const FEATURE_DIRECTORIES = [
   "account",
@@ -35,22 +35,22 @@ const getFiles = (directories) => directories.map((name) => `src/${name}/**`);
 
 const ZONES = [
   ...UI_LAYERS.slice(1).map((layer, index) => ({
-    target: `src/${layer}`,
-    from: getPaths(UI_LAYERS.slice(0, index + 1)),
+    target: getPaths(layer),
+    from: getPaths(UI_LAYERS.slice(0, index + 1).flat()),
     message: `Imports run one way: ${UI_LAYERS.join(" > ")}.`,
   })),
   {
     target: getPaths(FEATURE_DIRECTORIES),
-    from: getPaths(UI_LAYERS),
+    from: getPaths(UI_DIRECTORIES),
     message: "Feature logic does not depend on the UI.",
   },
   {
     target: "src/services",
-    from: getPaths(UI_LAYERS.filter((layer) => layer !== "theme")),
+    from: getPaths(UI_DIRECTORIES.filter((name) => name !== "theme")),
     message: "A service does not depend on the UI.",
   },
   {
-    target: getPaths([...UI_LAYERS, ...FEATURE_DIRECTORIES]),
+    target: getPaths([...UI_DIRECTORIES, ...FEATURE_DIRECTORIES]),
     from: ["src/services", "modules"],
     message: "Services arrive as arguments, or through useRuntime().",
   },
@@ -110,7 +110,7 @@ module.exports = {
       rules: { "import/no-restricted-paths": ["error", { zones: ZONES }] },
     },
     {
-      files: getFiles(UI_LAYERS),
+      files: getFiles(UI_DIRECTORIES),
       ignores: TEST_FILES,
       rules: { "no-restricted-imports": ["error", DEVICE_IMPORTS] },
     },
