@@ -83,7 +83,7 @@ export function createFakeApi({ isOnline = () => true } = {}) {
     if (delayMs > 0) await waitFor(delayMs);
     request.response =
       mode === "unavailable"
-        ? createErrorResponse(503, "service_unavailable")
+        ? createErrorResponse(503, "database_unavailable")
         : handleRequest(request);
     return settleResponse(config, request.response);
   }

@@ -28,7 +28,7 @@ export function createFakeRoutes(getSwitches) {
   }
 
   function getRecipients(mail) {
-    const isDue = !mail.sendAt || Date.parse(mail.sendAt) <= Date.now();
+    const isDue = Date.parse(mail.sendAt) <= Date.now();
     const defaultState = isDue && !mail.isHeld ? "sent" : "queued";
     return mail.to.map((email) => ({
       email,
@@ -52,8 +52,8 @@ export function createFakeRoutes(getSwitches) {
       if (isQuotaExceeded) return createErrorResponse(429, "quota_exceeded");
       mailById.set(id, {
         id,
-        sendAt: null,
         ...body,
+        sendAt: body.sendAt ?? new Date().toISOString(),
         isHeld: isMailHeld,
         resultByEmail: {},
       });
@@ -63,7 +63,11 @@ export function createFakeRoutes(getSwitches) {
 
   function cancelMail({ mailId: id }) {
     // The placeholder of an unknown id makes a later POST with that id send nothing.
-    const mail = mailById.get(id) ?? { id, sendAt: null, to: [] };
+    const mail = mailById.get(id) ?? {
+      id,
+      sendAt: new Date().toISOString(),
+      to: [],
+    };
     mailById.set(id, mail);
     getRecipients(mail)
       .filter(({ state }) => state === "queued")
@@ -96,7 +100,7 @@ export function createFakeRoutes(getSwitches) {
       const { ipLocation } = getSwitches();
       return ipLocation
         ? { status: 200, data: ipLocation }
-        : createErrorResponse(404, "not_found");
+        : createErrorResponse(404, "unknown_address");
     },
   };
 

@@ -20,6 +20,7 @@ export function createFakePhotos() {
   const isBrowser = typeof document !== "undefined";
   const records = isBrowser ? window.localStorage : {};
   const sharedFileNames = [];
+  const removedCaptureUris = [];
   let hasSaveFailure = false;
 
   /** Returns `{ uri, width, height }`, or null for a missing file. */
@@ -49,8 +50,12 @@ export function createFakePhotos() {
     async remove(fileName) {
       delete records[STORAGE_PREFIX + fileName];
     },
+    async removeCapture(uri) {
+      removedCaptureUris.push(uri);
+    },
 
     getPhoto,
+    removedCaptureUris,
     sharedFileNames,
     getFileNames: () =>
       Object.keys(records)

@@ -1,6 +1,12 @@
 import { SESSION_TOKEN_KEY } from "~/network/sessionTokenKey";
+import { logError } from "~/runtime/logError";
 
 import { isSignedIn } from "./isSignedIn";
+
+// An unreachable server is routine on a phone, and the API client records a 401.
+function logUnexpectedError(error) {
+  if (error.name !== "ApiError") logError(error);
+}
 
 /** Creates the operations that start, renew and end the session. */
 export function createAccount({ services, stores, api }) {
@@ -32,33 +38,15 @@ export function createAccount({ services, stores, api }) {
 
   /** Never rejects: the stored token stays valid, and the next launch tries again. */
   async function renewSession() {
-    const accountState = stores.account.getState();
-    try {
-      if (isSignedIn(accountState)) {
-        await replaceToken();
-      } else {
-        // The iOS keychain keeps a token after the app is uninstalled.
-        await secureStorage.removeItem(SESSION_TOKEN_KEY);
-      }
-    } catch (error) {
-      // Being offline is routine, and the API client records a 401.
-      if (error.name !== "ApiError") {
-        console.warn("Session renewal failed.", error);
-      }
-    }
+    if (!isSignedIn(stores.account.getState())) return;
+    await replaceToken().catch(logUnexpectedError);
   }
 
-  /**
-   * Signs out on this device first, so that it works offline. Resolves to
-   * whether the server also revoked the token, which no device holds any more.
-   */
+  /** Does not wait for the server, so it works offline: the token is gone from the phone either way. */
   async function signOut() {
     const token = await secureStorage.getItem(SESSION_TOKEN_KEY);
     await clearSession();
-    return api.revokeSession(token).then(
-      () => true,
-      () => false,
-    );
+    if (token) api.revokeSession(token).catch(logUnexpectedError);
   }
 
   async function deleteAccount() {

@@ -73,6 +73,7 @@ export function createApiClient({ services, stores }) {
   }
 
   return {
+    /** @param {Schemas["CodeRequest"]} request */
     requestCode: ({ email, language }) =>
       sendRequest({
         method: "post",
@@ -80,6 +81,7 @@ export function createApiClient({ services, stores }) {
         data: { email, language },
       }),
 
+    /** @type {(request: Schemas["VerifyRequest"]) => Promise<Schemas["Session"]>} */
     verifyCode: ({ email, code }) =>
       sendRequest({
         method: "post",
@@ -87,6 +89,7 @@ export function createApiClient({ services, stores }) {
         data: { email, code },
       }),
 
+    /** @type {() => Promise<Schemas["Session"]>} */
     refreshSession: () =>
       sendAuthenticatedRequest({ method: "post", url: "/auth/refresh" }),
 
@@ -97,21 +100,19 @@ export function createApiClient({ services, stores }) {
     deleteAccount: () =>
       sendAuthenticatedRequest({ method: "delete", url: "/account" }),
 
+    /** @type {(mail: Schemas["MailRequest"] & { id: string }) => Promise<Schemas["AcceptedMail"]>} */
     sendMail: ({ id, alertId, to, subject, body, sendAt, language }) =>
       sendAuthenticatedRequest({
         method: "post",
         url: "/mail",
         headers: { "Idempotency-Key": id },
-        data: {
-          alertId,
-          to,
-          subject,
-          body,
-          sendAt: sendAt ?? undefined,
-          language,
-        },
+        data: { alertId, to, subject, body, sendAt, language },
       }),
 
+    /**
+     * @param {Omit<Schemas["PhotoMailRequest"], "image"> & { id: string, fileName: string }} mail
+     * @returns {Promise<Schemas["AcceptedMail"]>}
+     */
     async sendPhotoMail({ id, fileName, to, subject, body, language }) {
       const data = new FormData();
       data.append("image", await services.photos.createUploadPart(fileName));
@@ -128,12 +129,15 @@ export function createApiClient({ services, stores }) {
       });
     },
 
+    /** @type {(id: string) => Promise<Schemas["MailStatus"]>} */
     getMail: (id) =>
       sendAuthenticatedRequest({ method: "get", url: `/mail/${id}` }),
 
+    /** @type {(id: string) => Promise<Schemas["MailStatus"]>} */
     cancelMail: (id) =>
       sendAuthenticatedRequest({ method: "delete", url: `/mail/${id}` }),
 
+    /** @type {() => Promise<Schemas["IpLocation"]>} */
     getIpLocation: () => sendRequest({ method: "get", url: "/geo/ip" }),
   };
 }

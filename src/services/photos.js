@@ -20,13 +20,16 @@ async function writeResizedFile({ uri, width, height }) {
   return new File(result.uri);
 }
 
+function deleteFile(file) {
+  if (file.exists) file.delete();
+}
+
 export const photos = {
   async save(photo) {
     const resizedFile = await writeResizedFile(photo);
     const fileName = resizedFile.name;
     // The system may empty the cache directory while the photo waits for a connection.
     await resizedFile.move(getFile(fileName));
-    new File(photo.uri).delete();
     return fileName;
   },
 
@@ -46,8 +49,8 @@ export const photos = {
       UTI: "public.jpeg",
     }),
 
-  async remove(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
-  },
+  remove: async (fileName) => deleteFile(getFile(fileName)),
+
+  /** Deletes the camera's full-size original from the cache directory. */
+  removeCapture: async (uri) => deleteFile(new File(uri)),
 };

@@ -1,0 +1,26 @@
+import { z } from "zod";
+
+import { parseEmailAddress } from "~/contacts/parseEmailAddress";
+
+const CODE_DIGIT_COUNT = 6;
+
+/** Returns the digits of `text` if there are exactly six, otherwise null. The server reads digits of any script. */
+export function parseSignInCode(text) {
+  const digits = text.normalize("NFKC").match(/\p{Nd}/gu) ?? [];
+  return digits.length === CODE_DIGIT_COUNT ? digits.join("") : null;
+}
+
+// Messages are keys in the `account` namespace.
+export const emailFormSchema = z.object({
+  email: z
+    .string()
+    .transform(parseEmailAddress)
+    .pipe(z.string("errors.invalidEmail")),
+});
+
+export const codeFormSchema = z.object({
+  code: z
+    .string()
+    .transform(parseSignInCode)
+    .pipe(z.string("errors.incompleteCode")),
+});

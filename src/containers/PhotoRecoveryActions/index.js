@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, useSnackbar } from "~/components";
+import { useRuntime } from "~/hooks/useRuntime";
+import { describePhotoMail } from "~/photoMail/describePhotoMail";
+import { spacing } from "~/theme";
+
+/** The ways to get an unsent photo out: Sign in or Retry after a failure, and Share. */
+export function PhotoRecoveryActions({ entry, size }) {
+  const { t } = useTranslation("photoMail");
+  const navigation = useNavigation();
+  const { services, photoMail } = useRuntime();
+  const { showSnackbar } = useSnackbar();
+  const { isFailed, needsSignIn } = describePhotoMail(entry);
+
+  function sharePhoto() {
+    services.photos
+      .share(entry.fileName)
+      .catch(() => showSnackbar({ message: t("shareFailed") }));
+  }
+
+  const retryProps = needsSignIn
+    ? {
+        icon: "login",
+        label: t("common:signIn"),
+        onPress: () => navigation.navigate("SignIn"),
+      }
+    : {
+        icon: "refresh",
+        label: t("common:retry"),
+        onPress: () => photoMail.retryPhoto(entry.id),
+      };
+
+  return (
+    <View style={styles.actions}>
+      {isFailed && <Button size={size} style={styles.button} {...retryProps} />}
+      <Button
+        variant="tonal"
+        size={size}
+        icon="share-variant"
+        label={t("common:share")}
+        style={styles.button}
+        onPress={sharePhoto}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "~/components";
+
+export function OutboxButton() {
+  const { t } = useTranslation("photoMail");
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="tray-arrow-up"
+      label={t("outbox.title")}
+      onPress={() => navigation.navigate("PhotoOutbox")}
+    />
+  );
+}
