@@ -20,6 +20,6 @@ urlpatterns = [
     path("health", HealthView.as_view()),
 ]
 
-handler400 = "core.errors.handle_bad_request"
-handler404 = "core.errors.handle_not_found"
-handler500 = "core.errors.handle_server_error"
+handler400 = "core.error_handlers.handle_bad_request"
+handler404 = "core.error_handlers.handle_not_found"
+handler500 = "core.error_handlers.handle_server_error"

@@ -1,13 +1,13 @@
 from uuid import UUID, uuid4
 
 from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.tokens import get_user
 from core.errors import ApiError
-from core.parsers import BoundedMultiPartParser
 from core.schema import RETRY_AFTER_HEADER, describe_error, describe_responses
 from relay.intake import accept_mail, cancel_mail
 from relay.models import Mail
@@ -22,6 +22,7 @@ from relay.serializers import (
 )
 
 KEY_HEADER = "Idempotency-Key"
+MAX_PHOTO_REQUEST_BYTES = MAX_PHOTO_BYTES + 2 * MAX_BODY_BYTES
 
 extend_submission_schema = extend_schema(
     parameters=[
@@ -56,9 +57,7 @@ def _submit_mail(request: Request, serializer_class: type[MessageSerializer]) ->
 
 
 class MailView(APIView):
-    # JSON escapes take up to 6 bytes for each byte of the body.
-    max_request_bytes = 7 * MAX_BODY_BYTES
-    largest_field = "body"
+    long_text_field = "body"
 
     @extend_schema(operation_id="sendMail", request=MailSerializer)
     @extend_submission_schema
@@ -68,14 +67,17 @@ class MailView(APIView):
 
 
 class PhotoMailView(APIView):
-    parser_classes = [BoundedMultiPartParser]
-    max_request_bytes = MAX_PHOTO_BYTES + 2 * MAX_BODY_BYTES
-    largest_field = "image"
+    parser_classes = [MultiPartParser]
+    long_text_field = "body"
 
     @extend_schema(operation_id="sendPhotoMail", request=PhotoMailSerializer)
     @extend_submission_schema
     def post(self, request: Request) -> Response:
         """Accepts a photo for delivery to each recipient."""
+        # Django sets no limit on files, and would write any upload to disk before validation.
+        if int(request.headers.get("Content-Length") or 0) > MAX_PHOTO_REQUEST_BYTES:
+            message = f"The request exceeds {MAX_PHOTO_REQUEST_BYTES} bytes."
+            raise ApiError(413, "too_large", message, "image")
         return _submit_mail(request, PhotoMailSerializer)
 
 

@@ -41,6 +41,8 @@ LANGUAGE_CODE = "en"
 LANGUAGES = [("en", "English"), ("fr", "French")]
 LOCALE_PATHS = [BASE_DIR / "locale"]
 
+# A mail body has up to 1 MiB, and JSON escapes take up to 6 bytes for each of its bytes.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 7 * 1024 * 1024
 MEDIA_ROOT = env.str("PHOTO_DIRECTORY")
 FILE_UPLOAD_PERMISSIONS = 0o600
 GEOIP_DATABASE_PATH: str = env.str("GEOIP_DATABASE_PATH")
@@ -106,10 +108,10 @@ CELERY_BEAT_SCHEDULE = {
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.tokens.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["core.parsers.BoundedJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.UnicodeJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
-    "EXCEPTION_HANDLER": "core.errors.handle_api_exception",
+    "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "URL_FORMAT_OVERRIDE": None,
 }

@@ -1,0 +1,11 @@
+"""Production settings over plain HTTP on loopback, with the benchmark's baseline route."""
+
+from config.settings.production import *
+
+SECURE_SSL_REDIRECT = False
+ROOT_URLCONF = "harness.instrumentation"
+MIDDLEWARE = ["harness.instrumentation.count_queries", *MIDDLEWARE]
+
+if env.bool("HARNESS_SHORT_DELAYS"):
+    MAIL_RETRY_DELAYS_SECONDS = [2] * 8
+    MAIL_LEASE_SECONDS = 10

@@ -1,0 +1,92 @@
+import pytest
+from django.test import Client
+
+from relay.blocks import build_block_url, is_blocked
+from tests.support import create_client, deliver_mail, get_states, get_text, post_mail
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def browser():
+    return Client(enforce_csrf_checks=True)
+
+
+@pytest.fixture
+def url():
+    return build_block_url("ana@example.com", "bo@example.com", "en")
+
+
+def test_link_in_a_mail_blocks_with_one_click(client, smtp, browser):
+    post_mail(client)
+    deliver_mail()
+    message = smtp.messages[0]
+    url = message["List-Unsubscribe"].strip("<> ")
+
+    browser.post(url, {"List-Unsubscribe": "One-Click"})
+
+    assert url in get_text(message)
+    assert url in get_text(message, "html")
+    assert is_blocked("ana@example.com", "bo@example.com")
+
+
+def test_get_changes_nothing(browser, url):
+    response = browser.get(f"{url}&action=block")
+
+    assert "Block this sender?" in response.text
+    assert not is_blocked("ana@example.com", "bo@example.com")
+
+
+def test_blocked_recipient_fails_with_that_reason(client, smtp, browser, url):
+    post_mail(client, to=["bo@example.com", "cy@example.com"])
+    browser.post(url, {"action": "block"})
+
+    deliver_mail()
+
+    assert get_states(client) == [("failed", "blocked"), ("sent", None)]
+    assert [message["To"] for message in smtp.messages] == ["cy@example.com"]
+
+
+def test_block_applies_to_one_sender(browser, url):
+    browser.post(url, {"action": "block"})
+
+    assert not is_blocked("cy@example.com", "bo@example.com")
+
+
+def test_block_outlives_the_senders_account(client, browser, url):
+    browser.post(url, {"action": "block"})
+    client.delete("/account")
+    recreated = create_client("ana@example.com")
+
+    post_mail(recreated)
+    deliver_mail()
+
+    assert get_states(recreated) == [("failed", "blocked")]
+
+
+def test_same_link_unblocks(browser, url):
+    assert 'value="unblock"' in browser.post(url, {"action": "block"}).text
+
+    response = browser.post(url, {"action": "unblock"})
+
+    assert "This sender is unblocked" in response.text
+    assert not is_blocked("ana@example.com", "bo@example.com")
+
+
+def test_page_is_in_the_language_of_the_mail(browser):
+    response = browser.get(build_block_url("ana@example.com", "bo@example.com", "fr"))
+
+    assert "Bloquer cet expéditeur" in response.text
+
+
+def test_altered_link_changes_nothing(browser, url):
+    response = browser.post(url[:-4], {"action": "block"})
+
+    assert response.status_code == 404
+    assert not is_blocked("ana@example.com", "bo@example.com")
+
+
+def test_invalid_link_is_explained_in_the_browsers_language(browser):
+    response = browser.get("/block", headers={"Accept-Language": "fr-CA"})
+
+    assert "Ce lien ne fonctionne pas" in response.text
