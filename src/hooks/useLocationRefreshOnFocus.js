@@ -4,9 +4,12 @@ import { useEffect } from "react";
 import { useAppStore } from "./useAppStore";
 import { useRuntime } from "./useRuntime";
 
-/** Refreshes the location when the screen gains focus, and when access changes while it has focus. */
+/**
+ * Refreshes the location when the screen gains focus and, while it has focus, when the app
+ * returns to the foreground or location access changes.
+ */
 export function useLocationRefreshOnFocus() {
-  const { locator } = useRuntime();
+  const { locator, services } = useRuntime();
   const isFocused = useIsFocused();
   const canLocate = useAppStore(
     "device",
@@ -15,6 +18,10 @@ export function useLocationRefreshOnFocus() {
   );
 
   useEffect(() => {
-    if (isFocused) locator.refreshLocation();
-  }, [isFocused, canLocate, locator]);
+    if (!isFocused) return undefined;
+    locator.refreshLocation();
+    return services.lifecycle.onChange((isForeground) => {
+      if (isForeground) locator.refreshLocation();
+    });
+  }, [isFocused, canLocate, locator, services]);
 }

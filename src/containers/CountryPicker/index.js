@@ -2,7 +2,7 @@ import { getCountryCallingCode, isSupportedCountry } from "libphonenumber-js";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
-import { BottomSheet, Icon, ListRow, SearchField, Text } from "~/components";
+import { BottomSheet, RadioRow, SearchField, Text } from "~/components";
 import { CountryFlag } from "~/containers/CountryFlag";
 import { getCountryName } from "~/countries/countries";
 import { MAX_QUERY_LENGTH } from "~/countries/searchCountries";
@@ -22,13 +22,11 @@ function CountryOptions({ selectedCode, showsCallingCode, onSelect }) {
       : [...new Set([selectedCode, ...codes])];
 
   const renderOption = ({ item: code }) => (
-    <ListRow
+    <RadioRow
       leading={<CountryFlag code={code} />}
       title={getCountryName(code, i18n.language)}
       value={showsCallingCode ? `+${getCountryCallingCode(code)}` : null}
-      trailing={code === selectedCode && <Icon name="check" tone="primary" />}
-      hasChevron={false}
-      aria-selected={code === selectedCode}
+      isSelected={code === selectedCode}
       onPress={() => onSelect(code)}
       style={styles.row}
     />

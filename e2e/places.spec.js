@@ -1,0 +1,78 @@
+import { POSITIONS } from "../dev/sampleData";
+import { expect, test } from "./support/fixtures";
+
+const CALL_BUTTON = { name: /, call \d+$/ };
+
+test('lists Japan with its three numbers for "jap"', async ({ app, page }) => {
+  await app.open();
+  await page.getByRole("button", { name: "Countries" }).click();
+
+  await page.getByRole("searchbox").pressSequentially("jap");
+
+  const list = page.getByTestId("country-list");
+  await expect(list.getByRole("button", { name: "Japan" })).toBeVisible();
+  await expect(list.getByRole("button", CALL_BUTTON)).toHaveText([
+    /110Police/,
+    /119Fire/,
+    /119Ambulance/,
+  ]);
+});
+
+test("shows France's numbers on Home for a location in France", async ({
+  app,
+  page,
+}) => {
+  await app.open({
+    position: POSITIONS.lyon,
+    networkCountryCode: "US",
+    simCountryCode: "US",
+  });
+
+  const card = page.getByTestId("emergency-numbers");
+  await expect(card).toContainText("France");
+  await expect(card.getByRole("button", CALL_BUTTON)).toHaveText([
+    /17Police/,
+    /18Fire/,
+    /15Ambulance/,
+  ]);
+});
+
+test("loads the map's code only when Location opens, from the app's own bundle", async ({
+  app,
+  page,
+  baseURL,
+}) => {
+  const requestUrls = [];
+  page.on("request", (request) => requestUrls.push(request.url()));
+  const getMapUrls = () =>
+    requestUrls.filter((url) => url.includes("OfflineMap"));
+  await app.open();
+  await expect(page.getByTestId("emergency-numbers")).toContainText("France");
+  expect(getMapUrls()).toEqual([]);
+
+  await page.getByRole("button", { name: "Location", exact: true }).click();
+
+  await expect(page.getByText("Lyon", { exact: true })).toBeVisible();
+  expect(getMapUrls()).not.toEqual([]);
+  expect(requestUrls.filter((url) => !url.startsWith(baseURL))).toEqual([]);
+});
+
+test("draws and zooms the map on another continent without any request", async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open({ route: "Location" });
+  await expect(page.getByText("Lyon", { exact: true })).toBeVisible();
+  const requestUrls = [];
+  page.on("request", (request) => requestUrls.push(request.url()));
+  await context.setOffline(true);
+  await app.setPhoneState({ position: POSITIONS.tokyo, isOnline: false });
+
+  await page.getByRole("button", { name: "Refresh" }).click();
+  await expect(page.getByText("Tokyo", { exact: true })).toBeVisible();
+  await page.getByRole("img", { name: "Map of your location" }).dblclick();
+
+  await expect(page.getByText("30 km")).toBeVisible();
+  expect(requestUrls).toEqual([]);
+});
