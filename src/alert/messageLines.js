@@ -1,10 +1,13 @@
-import { getCountry, getCountryName } from "~/countries/countries";
+import {
+  EMERGENCY_SERVICES,
+  getCountry,
+  getCountryName,
+} from "~/countries/countries";
 import { reduceToGsm } from "~/delivery/smsText";
 import { formatZonedTime, getAgeMinutes } from "~/i18n/formatTime";
 import { createMapLink } from "~/location/mapLink";
 
 const TEST_PREFIX = "TEST –";
-const SERVICES = ["police", "fire", "ambulance"];
 
 // Each `t` below is fixed to the content's language and the "message" namespace.
 
@@ -51,7 +54,7 @@ export function composeSenderLine(
 
 export function composeEmergencyNumbers({ countryCode, language }, t) {
   const country = getCountry(countryCode);
-  const services = SERVICES.filter((service) => country?.[service]);
+  const services = EMERGENCY_SERVICES.filter((service) => country?.[service]);
   if (services.length === 0) return null;
   return joinLines([
     t("emergencyNumbers", { country: getCountryName(countryCode, language) }),
