@@ -13,7 +13,9 @@ for (const platform of ["android", "ios"]) {
 
     await app.callPhone("tapSosAction");
 
-    await expect(page.getByText("Sending SOS")).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: "Sending SOS" }),
+    ).toBeVisible();
   });
 }
 
@@ -37,7 +39,9 @@ test("the power button is set up, practised, and then starts a countdown", async
     .poll(app.getPhoneState)
     .toMatchObject({ isPowerButtonRunning: true });
   await app.callPhone("pressPowerButton");
-  await expect(page.getByText("Sending SOS")).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Sending SOS" }),
+  ).toBeVisible();
 });
 
 test("Home says when the system has stopped the power button service", async ({

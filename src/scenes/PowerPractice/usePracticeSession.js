@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useNow } from "~/hooks/useNow";
@@ -7,17 +8,19 @@ import { useRuntime } from "~/hooks/useRuntime";
 const PRACTICE_DURATION_MS = 60_000;
 
 /**
- * Keeps practice mode on until unmount or its timeout. It stays on in the background, because
- * every other press locks the phone. `status` is "waiting", "counting", "complete" or "ended".
+ * Keeps practice mode on while the screen is focused, up to a timeout. It stays on in the
+ * background, because every other press locks the phone.
+ * `status` is "waiting", "counting", "complete" or "ended".
  */
 export function usePracticeSession() {
   const { powerButton } = useRuntime().services;
+  const isFocused = useIsFocused();
   const [startedAtMs, setStartedAtMs] = useState(Date.now);
   const [lastPress, setLastPress] = useState(null);
   const hasEnded = useNow(1000) >= startedAtMs + PRACTICE_DURATION_MS;
 
   useEffect(() => {
-    if (hasEnded) return undefined;
+    if (hasEnded || !isFocused) return undefined;
     powerButton.setPracticeMode(true);
     // Unlocking the phone to see the result is another press, which must not erase a success.
     const unsubscribe = powerButton.onPracticePress((press) =>
@@ -27,7 +30,7 @@ export function usePracticeSession() {
       unsubscribe();
       powerButton.setPracticeMode(false);
     };
-  }, [hasEnded, powerButton, startedAtMs]);
+  }, [hasEnded, isFocused, powerButton, startedAtMs]);
 
   function getStatus() {
     if (hasEnded) return "ended";

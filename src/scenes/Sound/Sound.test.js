@@ -69,6 +69,19 @@ it("stops on Back", async () => {
   });
 });
 
+it("keeps a whistle that starts while the siren's screen closes", async () => {
+  const app = await renderSiren();
+  await pressButton("Back");
+
+  await app.navigate("Sound", { name: "whistle" });
+  await advanceTime(2000);
+
+  expect(app.phone.getState()).toMatchObject({
+    playingSound: "whistle",
+    isKeptAwake: true,
+  });
+});
+
 it("shows a stop from the notification", async () => {
   const app = await renderSiren();
 

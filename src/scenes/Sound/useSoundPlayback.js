@@ -1,14 +1,17 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
 import { usePlayingSoundName } from "~/hooks/usePlayingSoundName";
 import { useRuntime } from "~/hooks/useRuntime";
 
 /**
- * Plays the sound `name` from mount, with the screen kept awake. Unmounting stops it, so no
+ * Plays the sound `name` from mount, with the screen kept awake. Leaving stops it, so no
  * sound outlives its Stop button. `status` is "starting", "playing", "stopped" or "failed".
  */
 export function useSoundPlayback(name) {
   const { screen, sound } = useRuntime().services;
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isPlaying = usePlayingSoundName() === name;
   const [idleStatus, setIdleStatus] = useState("starting");
 
@@ -22,19 +25,27 @@ export function useSoundPlayback(name) {
   );
 
   useEffect(() => {
+    let isReleased = false;
+    // Unmounting follows the closing animation, when another screen may already own the player.
+    function releaseSound() {
+      if (!isReleased) sound.stop();
+      isReleased = true;
+    }
     startSound();
+    const unsubscribe = navigation.addListener("beforeRemove", releaseSound);
     return () => {
-      sound.stop();
+      unsubscribe();
+      releaseSound();
     };
-  }, [sound, startSound]);
+  }, [navigation, sound, startSound]);
 
   useEffect(() => {
-    if (!isPlaying) return undefined;
+    if (!isPlaying || !isFocused) return undefined;
     screen.setKeepAwake(true);
     return () => {
       screen.setKeepAwake(false);
     };
-  }, [isPlaying, screen]);
+  }, [isFocused, isPlaying, screen]);
 
   return {
     status: isPlaying ? "playing" : idleStatus,
