@@ -4,11 +4,13 @@ import { radii, sizes, useAppTheme } from "~/theme";
 
 import { Text } from "./Text";
 
+const HASH_MODULUS = 1009;
+
 export function Avatar({ name, size = sizes.avatar }) {
   const { avatars } = useAppTheme();
   const characters = [...name.trim()];
   const nameHash = characters.reduce(
-    (sum, character) => sum + character.codePointAt(0),
+    (hash, character) => (hash * 31 + character.codePointAt(0)) % HASH_MODULUS,
     0,
   );
   const { text, container } = avatars[nameHash % avatars.length];

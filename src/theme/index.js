@@ -1,5 +1,5 @@
 export { useTheme as useAppTheme } from "react-native-paper";
 
-export { radii, sizes, spacing } from "./metrics";
+export { breakpoints, radii, sizes, spacing } from "./metrics";
 export { darkTheme, lightTheme } from "./themes";
 export { fontFamilies, typography } from "./typography";

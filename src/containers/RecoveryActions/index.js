@@ -10,6 +10,9 @@ import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
 import { spacing } from "~/theme";
 
+const canUseComposer = (delivery) =>
+  isDirectSms(delivery) && delivery.kind !== "fullText";
+
 /** The next steps for those of `deliveries` that failed. */
 export function RecoveryActions({ alert, deliveries }) {
   const { t } = useTranslation("alert");
@@ -46,7 +49,7 @@ export function RecoveryActions({ alert, deliveries }) {
           }
         />
       )}
-      {failures.some(isDirectSms) && (
+      {failures.some(canUseComposer) && (
         <RecoveryButton
           icon="message-text-outline"
           label={t("status.openInMessages")}

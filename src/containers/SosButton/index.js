@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { selectAlerts } from "~/alert/selectors";
 import { ConfirmDialog } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
@@ -18,6 +19,12 @@ export function SosButton({ onAddContact }) {
   const isTestMode = useAppStore(
     "settings",
     (state) => state.testModeUntilMs !== null,
+  );
+  // During a real alert the engine ignores test mode.
+  const hasRealAlert = useAppStore("outbox", (state) =>
+    selectAlerts(state).some(
+      (alert) => alert.endedAt === null && !alert.testMode,
+    ),
   );
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
@@ -39,7 +46,7 @@ export function SosButton({ onAddContact }) {
       resolve: onAddContact,
     },
   ].find(Boolean);
-  const enabledMode = isTestMode ? "test" : "sos";
+  const enabledMode = isTestMode && !hasRealAlert ? "test" : "sos";
 
   return (
     <>

@@ -1,8 +1,9 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { getLocationUpdateState, listFirstDeliveries } from "~/alert/selectors";
-import { Button, Card, ListRow } from "~/components";
+import { Button, Card, ListRow, useSnackbar } from "~/components";
 import { hasLeftPhone, isDirectSms } from "~/delivery/delivery";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useNow } from "~/hooks/useNow";
@@ -44,7 +45,7 @@ export function LocationUpdates({ alert }) {
   return (
     <Card>
       <ListRow
-        icon={isPaused ? "map-marker-off-outline" : "map-marker-path"}
+        icon={isPaused ? "map-marker-off-outline" : "map-marker-radius-outline"}
         title={t(`updates.${key}.title`)}
         subtitle={[t(`updates.${key}.message`), lastUpdate]
           .filter(Boolean)
@@ -61,16 +62,35 @@ export function LocationUpdates({ alert }) {
         }
       />
       {reachedDeliveries.some(({ usesComposer }) => usesComposer) && (
-        <Button
-          variant="tonal"
-          size="compact"
-          icon="message-text-outline"
-          label={t("updates.textLocation")}
-          onPress={() => engine.textCurrentLocation()}
-          style={styles.button}
-        />
+        <TextLocationButton />
       )}
     </Card>
+  );
+}
+
+function TextLocationButton() {
+  const { t } = useTranslation("alert");
+  const { engine } = useRuntime();
+  const { showSnackbar } = useSnackbar();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function textLocation() {
+    setIsLocating(true);
+    const hasLocation = await engine.textCurrentLocation();
+    setIsLocating(false);
+    if (!hasLocation) showSnackbar({ message: t("updates.noLocation") });
+  }
+
+  return (
+    <Button
+      variant="tonal"
+      size="compact"
+      icon="message-text-outline"
+      label={t("updates.textLocation")}
+      isLoading={isLocating}
+      onPress={textLocation}
+      style={styles.button}
+    />
   );
 }
 

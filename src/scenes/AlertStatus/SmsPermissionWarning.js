@@ -4,33 +4,38 @@ import { Banner } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
 
-export function SmsPermissionWarning({ deliveries }) {
+export function SmsPermissionWarning({ alertId, deliveries }) {
   const { t } = useTranslation("alert");
-  const { deviceMonitor } = useRuntime();
+  const { deviceMonitor, engine } = useRuntime();
   const permission = useAppStore(
     "device",
     (state) => state.permissions.sendSms,
   );
-  const hasBlockedText = deliveries.some(
+  const blockedTexts = deliveries.filter(
     ({ state, error }) => state === "failed" && error === "noPermission",
   );
-  if (!hasBlockedText || permission === "granted") return null;
+  if (blockedTexts.length === 0 || permission === "granted") return null;
+
+  async function allowTexts() {
+    if ((await deviceMonitor.requestPermission("sendSms")) !== "granted")
+      return;
+    blockedTexts.forEach(({ id }) => engine.retryDelivery(alertId, id));
+  }
 
   const usesEmail = deliveries.some(
     ({ channel, state }) => channel === "email" && state !== "failed",
   );
+  const action = {
+    label: t(permission === "blocked" ? "common:openSettings" : "common:allow"),
+    onPress: allowTexts,
+  };
   return (
     <Banner
       tone="warning"
       message={t(
         usesEmail ? "status.smsBlockedEmailOnly" : "status.smsBlocked",
       )}
-      action={{
-        label: t(
-          permission === "blocked" ? "common:openSettings" : "common:allow",
-        ),
-        onPress: () => deviceMonitor.requestPermission("sendSms"),
-      }}
+      action={permission === "unavailable" ? undefined : action}
     />
   );
 }

@@ -6,17 +6,16 @@ import { AlertSummary } from "~/containers/AlertSummary";
 import { describeAlert } from "~/containers/AlertSummary/describeAlert";
 import { DeliveryList } from "~/containers/DeliveryList";
 import { describeDelivery } from "~/containers/DeliveryList/describeDelivery";
+import { EndAlertActions } from "~/containers/EndAlertActions";
 import { MissingAlert } from "~/containers/MissingAlert";
 import { RecoveryActions } from "~/containers/RecoveryActions";
 import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useAppStore } from "~/hooks/useAppStore";
+import { breakpoints } from "~/theme";
 
-import { ActiveAlertFooter } from "./ActiveAlertFooter";
+import { CallForHelp } from "./CallForHelp";
 import { LocationUpdates } from "./LocationUpdates";
 import { SmsPermissionWarning } from "./SmsPermissionWarning";
-
-// With larger text, pinned emergency numbers would leave no room for the recipients.
-const MAX_PINNED_FONT_SCALE = 1.3;
 
 export function AlertStatus({ navigation, route }) {
   const alert = useAppStore(
@@ -25,6 +24,12 @@ export function AlertStatus({ navigation, route }) {
   );
   if (!alert) return <MissingAlert />;
   return <AlertStatusView alert={alert} onDone={() => navigation.goBack()} />;
+}
+
+// A location update is listed only while it needs attention.
+function isListedMessage({ kind, state }) {
+  if (kind === "location") return state === "failed" || state === "queued";
+  return kind !== "allClear";
 }
 
 function formatAnnouncement(alert, deliveries, { t, language }) {
@@ -39,11 +44,8 @@ function formatAnnouncement(alert, deliveries, { t, language }) {
 
 function AlertStatusView({ alert, onDone }) {
   const { t, i18n } = useTranslation("alert");
-  const canPinActions =
-    useWindowDimensions().fontScale <= MAX_PINNED_FONT_SCALE;
-  const messages = alert.deliveries.filter(
-    ({ kind }) => kind === "alert" || kind === "fullText",
-  );
+  const { fontScale, height } = useWindowDimensions();
+  const messages = alert.deliveries.filter(isListedMessage);
   const allClears = alert.deliveries.filter(({ kind }) => kind === "allClear");
   useAnnouncement(
     formatAnnouncement(alert, [...messages, ...allClears], {
@@ -52,17 +54,27 @@ function AlertStatusView({ alert, onDone }) {
     }),
   );
 
-  const actions =
-    alert.endedAt === null ? (
-      <ActiveAlertFooter alert={alert} />
-    ) : (
-      <Button label={t("common:done")} onPress={onDone} />
-    );
+  const isActive = alert.endedAt === null;
+  const callForHelp = isActive && !alert.testMode && <CallForHelp />;
+  const endActions = isActive ? (
+    <EndAlertActions alert={alert} />
+  ) : (
+    <Button label={t("common:done")} onPress={onDone} />
+  );
+  // Whatever would leave the recipients too little room scrolls with them.
+  const isHelpPinned = fontScale <= breakpoints.largeFontScale;
+  const isEndPinned =
+    !callForHelp || (isHelpPinned && height >= breakpoints.shortWindowHeight);
 
   return (
     <Screen
       title={t(alert.testMode ? "status.testTitle" : "status.title")}
-      footer={canPinActions && actions}
+      footer={
+        <>
+          {isHelpPinned && callForHelp}
+          {isEndPinned && endActions}
+        </>
+      }
       testID="alert-status-screen"
     >
       <AlertSummary alert={alert} />
@@ -73,8 +85,8 @@ function AlertStatusView({ alert, onDone }) {
           </DeliveryList>
         </Section>
       )}
-      {(alert.endedAt === null || alert.endReason === "finished") && (
-        <SmsPermissionWarning deliveries={messages} />
+      {(isActive || alert.endReason === "finished") && (
+        <SmsPermissionWarning alertId={alert.id} deliveries={messages} />
       )}
       <Section title={allClears.length > 0 && t("status.alertSection")}>
         <DeliveryList deliveries={messages}>
@@ -87,7 +99,8 @@ function AlertStatusView({ alert, onDone }) {
           {t("status.testAdvice")}
         </Text>
       )}
-      {!canPinActions && actions}
+      {!isHelpPinned && callForHelp}
+      {!isEndPinned && endActions}
     </Screen>
   );
 }

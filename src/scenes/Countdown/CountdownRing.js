@@ -6,11 +6,10 @@ import { Icon, ProgressRing, Text } from "~/components";
 import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useCountdownSeconds } from "~/hooks/useCountdownSeconds";
 import { useReduceMotion } from "~/hooks/useReduceMotion";
-import { useAppTheme } from "~/theme";
+import { breakpoints, useAppTheme } from "~/theme";
 
 const RING_SIZE = 252;
 const COMPACT_RING_SIZE = 200;
-const COMPACT_WINDOW_HEIGHT = 720;
 const RING_THICKNESS = 12;
 
 export function CountdownRing({ alert }) {
@@ -18,7 +17,7 @@ export function CountdownRing({ alert }) {
   const { colors } = useAppTheme();
   const isMotionReduced = useReduceMotion();
   const size =
-    useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+    useWindowDimensions().height < breakpoints.shortWindowHeight
       ? COMPACT_RING_SIZE
       : RING_SIZE;
   const secondCount = useCountdownSeconds(alert);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card, Icon, Text, Touchable } from "~/components";
-import { spacing } from "~/theme";
+import { breakpoints, spacing } from "~/theme";
 
 const TOOLS = [
   {
@@ -24,13 +24,13 @@ const TOOLS = [
   { name: "checkIn", icon: "timer-outline", route: "CheckIn" },
 ];
 
-const TWO_COLUMN_FONT_SCALE = 1.3;
-
 export function ToolTiles() {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
   const flexBasis =
-    useWindowDimensions().fontScale > TWO_COLUMN_FONT_SCALE ? "45%" : "30%";
+    useWindowDimensions().fontScale > breakpoints.largeFontScale
+      ? "45%"
+      : "30%";
   return (
     <View style={styles.grid}>
       {TOOLS.map(({ name, icon, route, params }) => (

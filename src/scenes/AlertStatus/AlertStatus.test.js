@@ -1,0 +1,264 @@
+import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { CONTACTS } from "../../../dev/sampleData";
+import {
+  advanceTime,
+  pressButton,
+  raiseAlert,
+} from "../../../dev/testing/alertActions";
+import { renderApp } from "../../../dev/testing/renderApp";
+
+async function renderAlert(options) {
+  const app = await renderApp({
+    platform: "android",
+    contacts: [CONTACTS.smsOnly],
+    ...options,
+  });
+  await raiseAlert();
+  return app;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe("delivery states", () => {
+  it.each([
+    ["Text, Sent", "Your contact was alerted", {}],
+    [
+      "Text, Delivered",
+      "Your contact was alerted",
+      { smsOutcome: "delivered" },
+    ],
+    ["Text, Sending", "Sending your alert", { smsOutcome: "noReport" }],
+    ["Text · waiting for signal, Queued", "Not sent yet", { hasSignal: false }],
+    [
+      "Text · refused by the network, Failed",
+      "No one has been alerted",
+      { smsOutcome: "rejected" },
+    ],
+    ["Text · no SIM card, Failed", "No one has been alerted", { simCount: 0 }],
+  ])("shows %s", async (expectedRow, expectedTitle, options) => {
+    await renderAlert(options);
+
+    expect(
+      screen.getByLabelText(`Camille Martin, ${expectedRow}`),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it("announces the result with each failure", async () => {
+    await renderAlert({
+      contacts: [CONTACTS.smsOnly, CONTACTS.withSiren],
+      smsOutcomeByPhone: { [CONTACTS.withSiren.phone]: "rejected" },
+    });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "1 of 2 contacts alerted. Jo Tanaka, Text · refused by the network, Failed",
+    );
+  });
+
+  it("shows the progress of a text sent as numbered messages", async () => {
+    await renderAlert({
+      settings: { messageText: "Please help me. ".repeat(400) },
+    });
+
+    expect(
+      screen.getByLabelText(
+        "Camille Martin, Full text · message 2 of 2, Queued",
+      ),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("recovery", () => {
+  it("sends a failed text on Retry", async () => {
+    await renderAlert({ nextSmsOutcomes: ["rejected"] });
+
+    await pressButton("Retry");
+
+    expect(
+      screen.getByLabelText("Camille Martin, Text, Sent"),
+    ).toBeOnTheScreen();
+  });
+
+  it("warns that only email goes when the SMS permission is denied", async () => {
+    await renderAlert({
+      contacts: [CONTACTS.smsAndEmail],
+      isSignedIn: true,
+      permissions: { sendSms: "denied" },
+    });
+
+    expect(
+      screen.getByText("Texts are blocked. Only email goes."),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText("Sam Okafor, Email, Sent")).toBeOnTheScreen();
+  });
+
+  it("sends the blocked texts once the permission is allowed", async () => {
+    await renderAlert({ permissions: { sendSms: "denied" } });
+
+    await pressButton("Allow");
+
+    expect(
+      screen.getByLabelText("Camille Martin, Text, Sent"),
+    ).toBeOnTheScreen();
+  });
+
+  it("hands a blocked text to Messages without claiming that it was sent", async () => {
+    await renderAlert({ permissions: { sendSms: "denied" } });
+
+    await pressButton("Open in Messages");
+
+    expect(
+      screen.getByLabelText(
+        "Camille Martin, Text · opened in Messages, Not confirmed",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("offers sign-in for an email when signed out", async () => {
+    const app = await renderAlert({ contacts: [CONTACTS.emailOnly] });
+
+    await pressButton("Sign in");
+
+    expect(app.getRouteName()).toBe("SignIn");
+  });
+});
+
+describe("iOS composer", () => {
+  it.each([
+    ["sent", "Text · handed to Messages, Sent", "Your contact was alerted"],
+    ["open", "Text · open in Messages, Sending", "Tap Send in Messages"],
+    [
+      "unknown",
+      "Text · opened in Messages, Not confirmed",
+      "Opened in Messages",
+    ],
+    [
+      "cancelled",
+      "Text · cancelled in Messages, Failed",
+      "No one has been alerted",
+    ],
+    [
+      "error",
+      "Text · Messages could not open, Failed",
+      "No one has been alerted",
+    ],
+  ])(
+    "claims no more than the result %s",
+    async (composerResult, expectedRow, expectedTitle) => {
+      await renderAlert({ platform: "ios", composerResult });
+
+      expect(
+        screen.getByLabelText(`Camille Martin, ${expectedRow}`),
+      ).toBeOnTheScreen();
+      expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    },
+  );
+
+  it("reopens once for all recipients on Retry", async () => {
+    const app = await renderAlert({
+      platform: "ios",
+      contacts: [CONTACTS.smsOnly, CONTACTS.withSiren],
+      composerResult: "cancelled",
+    });
+
+    await pressButton("Retry");
+
+    expect(
+      app.phone.getState().composerCalls.map(({ phones }) => phones.length),
+    ).toEqual([2, 2]);
+  });
+
+  it("texts the new location on request", async () => {
+    const app = await renderAlert({ platform: "ios" });
+    await app.setPhoneState({
+      position: { lat: 45.77, lon: 4.84, accuracyM: 10, source: "gps" },
+    });
+    await advanceTime(1000);
+
+    await pressButton("Text my new location");
+
+    expect(app.phone.getState().composerCalls[1].text).toContain(
+      "https://maps.google.com/?q=45.77000,4.84000",
+    );
+  });
+});
+
+it("resumes location updates after they stop at 1 h", async () => {
+  await renderAlert();
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await advanceTime(10_000);
+
+  await pressButton("Resume");
+
+  expect(screen.getByText("Location updates are on")).toBeOnTheScreen();
+});
+
+describe("ending the alert", () => {
+  it("sends no all-clear before the confirmation", async () => {
+    const app = await renderAlert();
+
+    await pressButton("I'm safe now");
+
+    expect(
+      screen.getByText(
+        "This ends the alert and tells 1 contact that you're safe.",
+      ),
+    ).toBeOnTheScreen();
+    expect(app.phone.getState().sentTexts).toHaveLength(1);
+  });
+
+  it.each([
+    [true, "“I'm safe” text, Sent"],
+    [false, "“I'm safe” text · waiting for signal, Queued"],
+  ])(
+    "shows the all-clear's state when hasSignal is %s",
+    async (hasSignal, expectedRow) => {
+      const app = await renderAlert();
+      await app.setPhoneState({ hasSignal });
+
+      await pressButton("I'm safe now");
+      await pressButton("Yes, I'm safe");
+
+      expect(
+        screen.getByLabelText(`Camille Martin, ${expectedRow}`),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it("states how many messages Stop would cancel", async () => {
+    await renderAlert({
+      contacts: [CONTACTS.smsOnly, CONTACTS.withSiren],
+      hasSignal: false,
+    });
+
+    await pressButton("Stop alert");
+
+    expect(
+      screen.getByText("2 messages have not gone yet and will be cancelled."),
+    ).toBeOnTheScreen();
+  });
+
+  it("cancels the queued text on Stop", async () => {
+    await renderAlert({ hasSignal: false });
+
+    await pressButton("Stop alert");
+    await pressButton("Yes, stop it");
+
+    expect(screen.getByText("Nothing was sent")).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText("Camille Martin, Text, Cancelled"),
+    ).toBeOnTheScreen();
+  });
+
+  it("returns from a finished test to Home on Done", async () => {
+    const app = await renderAlert({
+      settings: { testModeUntilMs: Date.now() + 60_000 },
+    });
+
+    await pressButton("Done");
+
+    expect(app.getRouteName()).toBe("Home");
+  });
+});
