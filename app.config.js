@@ -34,6 +34,7 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: "1",
     config: { usesNonExemptEncryption: false },
+    infoPlist: { LSApplicationQueriesSchemes: ["tel"] },
   },
   plugins: [
     "./plugins/withApiUrlCheck",

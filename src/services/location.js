@@ -1,0 +1,64 @@
+import { openSettings, sendIntent } from "expo-linking";
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  hasServicesEnabledAsync,
+} from "expo-location";
+
+import { isAndroid } from "./wayflareAndroid";
+
+// Neither platform names the provider of a fused position, so its accuracy decides.
+const MAX_GPS_ACCURACY_M = 50;
+
+function createFix({ coords, timestamp }) {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy,
+    source: coords.accuracy <= MAX_GPS_ACCURACY_M ? "gps" : "network",
+    takenAt: new Date(timestamp).toISOString(),
+  };
+}
+
+async function readFix(getPosition) {
+  try {
+    const { granted } = await getForegroundPermissionsAsync();
+    const position = granted ? await getPosition() : null;
+    return position ? createFix(position) : null;
+  } catch (error) {
+    // expo-location rejects when location is switched off or no position is found.
+    console.warn("Reading the device position failed", error);
+    return null;
+  }
+}
+
+// A single request, unlike a watcher, does not stop when the activity pauses.
+function getCurrentPosition() {
+  return getCurrentPositionAsync({
+    accuracy: Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  });
+}
+
+export const location = {
+  getLastKnownFix: () => readFix(getLastKnownPositionAsync),
+
+  requestFix(timeoutMs) {
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(null), timeoutMs);
+      readFix(getCurrentPosition).then((fix) => {
+        clearTimeout(timer);
+        resolve(fix);
+      });
+    });
+  },
+
+  isServiceEnabled: () => hasServicesEnabledAsync(),
+
+  openServiceSettings: () =>
+    isAndroid
+      ? sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+      : openSettings(),
+};
