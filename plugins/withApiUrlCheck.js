@@ -3,8 +3,8 @@
  * "production" for `expo export` and for the bundling step of a release build.
  */
 module.exports = function withApiUrlCheck(config) {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (process.env.NODE_ENV === "production" && !isHttpsUrl(apiUrl)) {
+  const { EXPO_PUBLIC_API_URL: apiUrl, NODE_ENV: nodeEnv } = process.env;
+  if (nodeEnv === "production" && !isHttpsUrl(apiUrl)) {
     throw new Error(
       `EXPO_PUBLIC_API_URL must be an https:// URL in a production build; received ${JSON.stringify(apiUrl)}.`,
     );
