@@ -1,3 +1,7 @@
+body {
+  margin: 0;
+}
+
 body[data-platform="android"] {
   --inset-top: 28px;
   --inset-bottom: 16px;

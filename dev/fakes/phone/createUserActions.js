@@ -44,16 +44,7 @@ export function createUserActions(phone) {
       return phone.sendCommand({ type: "trigger", id, source: "notification" });
     },
 
-    /** Android posts the notification again. */
-    swipeSosNotification() {
-      const { sosNotification } = getState();
-      setState({
-        sosNotification:
-          sosNotification && phone.isAndroid()
-            ? { ...sosNotification, id: createUuid() }
-            : null,
-      });
-    },
+    swipeSosNotification: () => setState({ sosNotification: null }),
 
     tapCancelAction() {
       const cancelAction = getState().serviceStatus?.cancelAction;
