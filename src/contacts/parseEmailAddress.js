@@ -2,8 +2,8 @@ import { normalizeInput } from "./normalizeInput";
 
 const MAX_ADDRESS_LENGTH = 254;
 
-// A subset of what the server's validator (Django's EmailValidator) accepts, so
-// an address that is saved here is never refused during an alert.
+// A subset of what Django's EmailValidator accepts on the server, so that a typo
+// is reported in the form and not during an alert.
 const ATOM = /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+$/;
 const DOMAIN_LABEL = /^(?!-)[\p{L}\p{M}0-9-]{1,63}$/u;
 const TOP_LEVEL_LABEL = /^([\p{L}\p{M}]{2,63}|xn--[a-z0-9]{1,59})$/u;

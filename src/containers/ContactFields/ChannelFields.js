@@ -33,23 +33,7 @@ export function ChannelFields({ form, values }) {
   }
 
   return (
-    <Section title={t("form.channels")}>
-      <FieldMessage error={errors.viaSms?.message} />
-      <Card>
-        <SwitchRow
-          icon="message-text-outline"
-          {...getSwitchProps("viaSms", hasPhone)}
-        />
-        <SwitchRow
-          icon="email-outline"
-          {...getSwitchProps("viaEmail", hasEmail)}
-        />
-        <SwitchRow
-          icon="alarm-light-outline"
-          {...getSwitchProps("sirenTrigger", usesSms)}
-        />
-        {usesSms && values.sirenTrigger && <SirenInstructions />}
-      </Card>
+    <>
       {hasEmail && values.viaEmail && !hasSession && (
         <Banner
           tone="warning"
@@ -61,6 +45,24 @@ export function ChannelFields({ form, values }) {
           }}
         />
       )}
-    </Section>
+      <Section title={t("form.channels")}>
+        <FieldMessage error={errors.viaSms?.message} />
+        <Card>
+          <SwitchRow
+            icon="message-text-outline"
+            {...getSwitchProps("viaSms", hasPhone)}
+          />
+          <SwitchRow
+            icon="email-outline"
+            {...getSwitchProps("viaEmail", hasEmail)}
+          />
+          <SwitchRow
+            icon="alarm-light-outline"
+            {...getSwitchProps("sirenTrigger", usesSms)}
+          />
+          {usesSms && values.sirenTrigger && <SirenInstructions />}
+        </Card>
+      </Section>
+    </>
   );
 }

@@ -19,6 +19,7 @@ export function PhoneField({ control, text }) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { field: region } = useController({ control, name: "regionCode" });
   const phone = parsePhoneNumber(text, region.value);
+  const formattedPhone = phone && formatPhoneNumber(phone);
   // A number in international format names its own country.
   const regionCode = (phone && getPhoneRegion(phone)) ?? region.value;
   const country = getCountryName(regionCode, i18n.language);
@@ -35,8 +36,8 @@ export function PhoneField({ control, text }) {
         name="phone"
         label={t("form.phone")}
         helper={
-          phone
-            ? t("form.international", { phone: formatPhoneNumber(phone) })
+          formattedPhone && formattedPhone !== text
+            ? t("form.international", { phone: formattedPhone })
             : undefined
         }
         inputMode="tel"

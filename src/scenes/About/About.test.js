@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { renderApp } from "../../../dev/testing/renderApp";
 
@@ -18,4 +18,12 @@ it.each([
   await renderApp({ route: "About" });
 
   expect(screen.getByText(attribution)).toBeOnTheScreen();
+});
+
+it("opens a data source's website", async () => {
+  const app = await renderApp({ route: "About" });
+
+  await userEvent.press(screen.getByRole("link", { name: /GeoNames/ }));
+
+  expect(app.phone.getState().openedUrls).toEqual(["https://www.geonames.org"]);
 });

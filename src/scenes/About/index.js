@@ -1,7 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Card, FlareMark, ListRow, Screen, Section, Text } from "~/components";
+import {
+  Card,
+  FlareMark,
+  Icon,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+  useSnackbar,
+} from "~/components";
 import { useRuntime } from "~/hooks/useRuntime";
 import { sizes, spacing } from "~/theme";
 
@@ -20,9 +29,27 @@ const TOPIC_ICONS = {
   },
 };
 
+const TOPIC_URLS = {
+  map: "https://www.geonames.org",
+  borders: "https://github.com/rapideditor/country-coder",
+  ipLocation: "https://www.maxmind.com",
+};
+
 export function About() {
   const { t } = useTranslation("settings");
   const { services } = useRuntime();
+  const { showSnackbar } = useSnackbar();
+
+  function getLinkProps(url) {
+    const showFailure = () => showSnackbar({ message: t("about.linkFailed") });
+    return {
+      role: "link",
+      trailing: (
+        <Icon name="open-in-new" size={sizes.iconMedium} tone="muted" />
+      ),
+      onPress: () => services.sharing.openUrl(url).catch(showFailure),
+    };
+  }
 
   return (
     <Screen testID="about-screen" title={t("about.title")}>
@@ -46,6 +73,7 @@ export function About() {
                 title={t(`about.${section}.${topic}.title`)}
                 subtitle={t(`about.${section}.${topic}.text`)}
                 style={styles.topic}
+                {...(TOPIC_URLS[topic] && getLinkProps(TOPIC_URLS[topic]))}
               />
             ))}
           </Card>

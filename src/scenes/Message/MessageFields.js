@@ -6,7 +6,7 @@ import { Banner, Text, TextField } from "~/components";
 import { MAX_NAME_LENGTH } from "~/contacts/contactSchema";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
-import { spacing } from "~/theme";
+import { sizes, spacing } from "~/theme";
 
 import { useAutosave } from "./useAutosave";
 
@@ -73,6 +73,7 @@ export function MessageFields({ partCount }) {
         value={text}
         onChangeText={changeText}
         placeholder={defaultText}
+        inputStyle={styles.textInput}
         helper={text.trim() === "" ? t("emptyHelper") : undefined}
       />
       <View style={styles.status}>
@@ -98,6 +99,13 @@ export function MessageFields({ partCount }) {
 }
 
 const styles = StyleSheet.create({
+  // A margin, unlike padding, keeps scrolled text clear of the label.
+  textInput: {
+    minHeight: sizes.emergencyButton,
+    marginVertical: spacing.lg,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
   status: {
     flexDirection: "row",
     flexWrap: "wrap",

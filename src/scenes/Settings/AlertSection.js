@@ -52,7 +52,7 @@ export function AlertSection() {
           min={0}
           max={MAX_COUNTDOWN_SEC}
           onValueChange={(value) =>
-            stores.settings.setState({ countdownSec: value })
+            stores.settings.setState({ countdownSec: Math.round(value) })
           }
           style={styles.slider}
         />

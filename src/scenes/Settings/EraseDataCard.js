@@ -12,18 +12,19 @@ import { logError } from "~/runtime/logError";
 import { spacing } from "~/theme";
 
 /** Returns the route on which the user ends what prevents erasing, or null. */
-function selectBlockingRoute(outboxState) {
-  if (selectActiveAlert(outboxState)) {
-    return "AlertStatus";
+function getBlockingRoute(outboxState) {
+  const alert = selectActiveAlert(outboxState);
+  if (alert) {
+    return { name: "AlertStatus", params: { alertId: alert.id } };
   }
-  return selectBlockingCheckIn(outboxState) ? "CheckIn" : null;
+  return selectBlockingCheckIn(outboxState) ? { name: "CheckIn" } : null;
 }
 
 export function EraseDataCard() {
   const { t } = useTranslation("settings");
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const blockingRoute = useAppStore("outbox", selectBlockingRoute);
+  const blockingRoute = getBlockingRoute(useAppStore("outbox"));
   const hasAccount = useAppStore("account", ({ email }) => email !== null);
   const [status, setStatus] = useState("closed");
   const closeDialog = () => setStatus("closed");
@@ -37,13 +38,17 @@ export function EraseDataCard() {
       setStatus("failed");
       return;
     }
+    if (runtime.stores.storageStatus.getState().hasWriteFailure) {
+      setStatus("failed");
+      return;
+    }
     closeDialog();
     navigation.reset({ index: 0, routes: [{ name: "Onboarding" }] });
   }
 
   function openBlockingRoute() {
     closeDialog();
-    navigation.navigate(blockingRoute);
+    navigation.navigate(blockingRoute.name, blockingRoute.params);
   }
 
   return (
@@ -58,9 +63,9 @@ export function EraseDataCard() {
       {blockingRoute ? (
         <ConfirmDialog
           isVisible={status !== "closed"}
-          title={t(`erase.blocked.${blockingRoute}.title`)}
-          message={t(`erase.blocked.${blockingRoute}.message`)}
-          confirmLabel={t(`erase.blocked.${blockingRoute}.action`)}
+          title={t(`erase.blocked.${blockingRoute.name}.title`)}
+          message={t(`erase.blocked.${blockingRoute.name}.message`)}
+          confirmLabel={t(`erase.blocked.${blockingRoute.name}.action`)}
           onConfirm={openBlockingRoute}
           onDismiss={closeDialog}
         />
