@@ -12,8 +12,8 @@ function createSceneUri(size, facing) {
 }
 
 /**
- * A camera that shows a drawn scene. `captures` lists the `facing` and
- * `isFlashOn` of each photo. `failure` is null, "start" or "capture".
+ * A camera that shows a drawn scene. `captures` lists the `facing`, `isFlashOn` and
+ * `isDeleted` of each photo. `failure` is null, "start" or "capture".
  */
 export function createFakeCamera() {
   const switches = { photoSize: { width: 3024, height: 4032 }, failure: null };
@@ -36,8 +36,15 @@ export function createFakeCamera() {
       async takePhoto() {
         const { failure, photoSize } = switches;
         if (failure === "capture") throw new Error("Image capture failed.");
-        captures.push({ facing, isFlashOn });
-        return { ...photoSize, uri: createSceneUri(photoSize, facing) };
+        const capture = { facing, isFlashOn, isDeleted: false };
+        captures.push(capture);
+        return {
+          ...photoSize,
+          uri: createSceneUri(photoSize, facing),
+          async deleteFile() {
+            capture.isDeleted = true;
+          },
+        };
       },
     }));
     return <Image source={{ uri }} style={StyleSheet.absoluteFill} />;

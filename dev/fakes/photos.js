@@ -20,7 +20,6 @@ export function createFakePhotos() {
   const isBrowser = typeof document !== "undefined";
   const records = isBrowser ? window.localStorage : {};
   const sharedFileNames = [];
-  const removedCaptureUris = [];
   let hasSaveFailure = false;
 
   /** Returns `{ uri, width, height }`, or null for a missing file. */
@@ -50,12 +49,8 @@ export function createFakePhotos() {
     async remove(fileName) {
       delete records[STORAGE_PREFIX + fileName];
     },
-    async removeCapture(uri) {
-      removedCaptureUris.push(uri);
-    },
 
     getPhoto,
-    removedCaptureUris,
     sharedFileNames,
     getFileNames: () =>
       Object.keys(records)

@@ -37,15 +37,20 @@ export function createApiClient({ services, stores }) {
   const readToken = () => services.secureStorage.getItem(SESSION_TOKEN_KEY);
 
   async function sendRequest({ token, headers, ...config }) {
-    try {
-      const response = await httpClient.request({
+    const { status, data } = await httpClient
+      .request({
         ...config,
         headers: { ...headers, Authorization: token && `Bearer ${token}` },
+      })
+      .catch((error) => Promise.reject(convertAxiosError(error)));
+    // A proxy or captive portal can answer 200 with a page. That is not an accepted mail.
+    if (status !== 204 && typeof data !== "object") {
+      throw createApiError(`The ${status} response body is not JSON.`, {
+        status: null,
+        code: "network_error",
       });
-      return response.data;
-    } catch (error) {
-      throw convertAxiosError(error);
     }
+    return data;
   }
 
   async function markRevoked(rejectedToken) {

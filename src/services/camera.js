@@ -1,4 +1,5 @@
 import { CameraView as ExpoCameraView } from "expo-camera";
+import { File } from "expo-file-system";
 import { useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
 
@@ -10,7 +11,9 @@ function CameraView({ ref, facing, isFlashOn, onReady, onError }) {
       const { uri, width, height } = await cameraRef.current.takePictureAsync({
         shutterSound: false,
       });
-      return { uri, width, height };
+      // The full-size file would otherwise stay in the cache directory.
+      const deleteFile = async () => new File(uri).delete();
+      return { uri, width, height, deleteFile };
     },
   }));
   const enabledFlashMode = facing === "front" ? "screen" : "on";

@@ -20,10 +20,6 @@ async function writeResizedFile({ uri, width, height }) {
   return new File(result.uri);
 }
 
-function deleteFile(file) {
-  if (file.exists) file.delete();
-}
-
 export const photos = {
   async save(photo) {
     const resizedFile = await writeResizedFile(photo);
@@ -49,8 +45,8 @@ export const photos = {
       UTI: "public.jpeg",
     }),
 
-  remove: async (fileName) => deleteFile(getFile(fileName)),
-
-  /** Deletes the camera's full-size original from the cache directory. */
-  removeCapture: async (uri) => deleteFile(new File(uri)),
+  async remove(fileName) {
+    const file = getFile(fileName);
+    if (file.exists) file.delete();
+  },
 };

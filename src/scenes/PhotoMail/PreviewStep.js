@@ -24,12 +24,12 @@ export function PreviewStep({ photo, onRetake, onQueued }) {
   );
   const [saveState, setSaveState] = useState("idle");
 
-  function removeCapture() {
-    services.photos.removeCapture(photo.uri).catch(logError);
+  function deleteCapture() {
+    photo.deleteFile().catch(logError);
   }
 
   function retakePhoto() {
-    removeCapture();
+    deleteCapture();
     onRetake();
   }
 
@@ -41,7 +41,7 @@ export function PreviewStep({ photo, onRetake, onQueued }) {
         ...fitPhotoSize(photo),
       });
       onQueued(photoMail.sendPhoto(fileName));
-      removeCapture();
+      deleteCapture();
     } catch {
       setSaveState("failed");
     }
@@ -84,14 +84,14 @@ export function PreviewStep({ photo, onRetake, onQueued }) {
       <PhotoFrame>
         <Image
           accessible
-          alt={t("preview.photo")}
+          accessibilityLabel={t("preview.photo")}
           source={{ uri: photo.uri }}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
         />
       </PhotoFrame>
       <RecipientsCard lineCount={3} />
-      <DiscardPhotoDialog onDiscard={removeCapture} />
+      <DiscardPhotoDialog onDiscard={deleteCapture} />
     </Screen>
   );
 }

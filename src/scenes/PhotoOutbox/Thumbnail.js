@@ -15,6 +15,7 @@ export function Thumbnail({ fileName }) {
     >
       {fileName ? (
         <Image
+          aria-hidden
           source={{ uri: photos.getUri(fileName) }}
           style={StyleSheet.absoluteFill}
         />

@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen, Text, useSnackbar } from "~/components";
@@ -10,12 +11,18 @@ export function SignIn() {
   const navigation = useNavigation();
   const { showSnackbar } = useSnackbar();
   const isRevoked = useAppStore("account", (state) => state.isRevoked);
+  const isFocused = useIsFocused();
+  const [isFinished, setIsFinished] = useState(false);
 
   function finishSignIn() {
     showSnackbar({ message: t("signIn.success") });
-    // The user may have left, or a countdown may have opened, during the request.
-    if (navigation.isFocused()) navigation.goBack();
+    setIsFinished(true);
   }
+
+  // A countdown may have opened during the request. This screen then closes after it.
+  useEffect(() => {
+    if (isFinished && isFocused) navigation.goBack();
+  }, [isFinished, isFocused, navigation]);
 
   return (
     <Screen title={t("common:signIn")}>

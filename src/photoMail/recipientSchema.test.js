@@ -1,0 +1,39 @@
+import { createRecipientFormSchema } from "./recipientSchema";
+
+const parseAddresses = (addresses, recipients = ["sam@example.com"]) =>
+  createRecipientFormSchema(recipients).safeParse({ addresses });
+
+it.each([
+  [" Noor@Example.COM ", ["noor@example.com"]],
+  ["noor@example.com, jo@example.com;", ["noor@example.com", "jo@example.com"]],
+  ["noor@example.com，NOOR@example.com", ["noor@example.com"]],
+  ["sam@example.com, noor@example.com", ["noor@example.com"]],
+])("appends the new addresses in %j", (text, expected) => {
+  expect(parseAddresses(text).data.addresses).toEqual([
+    "sam@example.com",
+    ...expected,
+  ]);
+});
+
+it.each([
+  ["", "invalid"],
+  ["noor@example", "invalid"],
+  ["noor haddad@example.com", "invalid"],
+  ["noor@example.com, jo", "invalid"],
+  ["SAM@example.com", "duplicate"],
+])("refuses %j as %s", (text, expected) => {
+  expect(parseAddresses(text).error.issues[0].message).toBe(
+    `recipients.errors.${expected}`,
+  );
+});
+
+it("refuses the 51st recipient", () => {
+  const recipients = Array.from(
+    { length: 50 },
+    (_, index) => `user${index}@example.com`,
+  );
+
+  expect(
+    parseAddresses("noor@example.com", recipients).error.issues[0].message,
+  ).toBe("recipients.errors.tooMany");
+});
