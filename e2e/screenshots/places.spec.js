@@ -19,6 +19,12 @@ const createCachedLocation = () => ({
 const expectMap = (page) =>
   expect(page.locator(".town-label span").first()).toBeVisible();
 
+/** Changes the phone's state while the app is in the background. */
+async function changeInSettings(app, changes) {
+  await app.setPhoneState({ ...changes, isForeground: false });
+  await app.setPhoneState({ isForeground: true });
+}
+
 test("countries", async ({ app, page, t, capture }) => {
   await app.open({ route: "Countries", canDial: false });
   await expect(page.getByText(t("countries:badge.detected"))).toBeVisible();
@@ -73,7 +79,7 @@ test("Home without a country, then with a guess", async ({
   await expect(page.getByText(t("countries:unknown.title"))).toBeVisible();
   await capture("home-country-unknown");
 
-  await app.setStoreState("device", { simCountryCode: "ZA" });
+  await changeInSettings(app, { simCount: 1, simCountryCode: "ZA" });
   await expect(page.getByText(t("countries:source.sim"))).toBeVisible();
   await capture("home-country-guess");
 });
@@ -110,7 +116,7 @@ test("cached location", async ({ app, page, capture }) => {
   await app.setPhoneState({ isOnline: false });
   await capture("location-offline");
 
-  await app.setStoreState("device", { isLocationServiceEnabled: false });
+  await changeInSettings(app, { isLocationServiceEnabled: false });
   await capture("location-cached-off");
 });
 
@@ -133,20 +139,25 @@ test("approximate location", async ({ app, page, capture }) => {
 });
 
 test("no location", async ({ app, page, t, capture }) => {
-  const deviceStates = {
-    searching: {},
-    notFound: { isLocating: false },
-    serviceOff: { isLocationServiceEnabled: false },
-    notAllowed: { permissions: { location: "denied" } },
-    blocked: { permissions: { location: "blocked" } },
-  };
-  await app.open({ route: "Location", position: null });
-
-  for (const [name, deviceState] of Object.entries(deviceStates)) {
-    await app.setStoreState("device", deviceState);
+  async function captureState(name) {
     await expect(
       page.getByRole("heading", { name: t(`location:${name}.title`) }),
     ).toBeVisible();
     await capture(`location-${name}`);
   }
+  await page.clock.install();
+  await app.open({ route: "Location", position: null });
+  await captureState("searching");
+
+  await page.clock.fastForward("01:00");
+  await captureState("notFound");
+
+  await changeInSettings(app, { isLocationServiceEnabled: false });
+  await captureState("serviceOff");
+
+  await changeInSettings(app, { permissions: { location: "denied" } });
+  await captureState("notAllowed");
+
+  await changeInSettings(app, { permissions: { location: "blocked" } });
+  await captureState("blocked");
 });

@@ -1,15 +1,14 @@
-import Fuse from "fuse.js";
-
 import { getCountryName } from "./countries";
+import { findSimilarNames } from "./findSimilarNames";
 import { normalizeName } from "./normalizeName";
 import { getSortedCountries } from "./sortCountries";
 
-// Longer than any name. Fuzzy matching takes time in proportion to the query's length.
+// Longer than any name.
 export const MAX_QUERY_LENGTH = 60;
 const MIN_FUZZY_QUERY_LENGTH = 4;
 const MAX_FUZZY_RESULT_COUNT = 5;
 
-const isWordPrefix = (name, query) => name.includes(` ${query}`);
+const isWordPrefix = (name, word) => ` ${name}`.includes(` ${word}`);
 
 // Best first. `name` is the displayed name; `names` also holds translations and aliases.
 const MATCH_RULES = [
@@ -17,11 +16,8 @@ const MATCH_RULES = [
   ({ name }, query) => name.startsWith(query),
   ({ country }, query) => country.code.toLowerCase() === query,
   ({ names }, query) => names.some((name) => name.startsWith(query)),
-  ({ names }, query) => names.some((name) => isWordPrefix(name, query)),
-  ({ names }, query) =>
-    names.some((name) =>
-      query.split(" ").every((word) => isWordPrefix(` ${name}`, word)),
-    ),
+  ({ names }, query, words) =>
+    names.some((name) => words.every((word) => isWordPrefix(name, word))),
 ];
 
 const indexesByLanguage = new Map();
@@ -34,13 +30,10 @@ function createIndex(language) {
       normalizeName,
     ),
   }));
-  const fuse = new Fuse(
-    entries.flatMap(({ country, names }) =>
-      [...new Set(names)].map((name) => ({ country, name })),
-    ),
-    { keys: ["name"], threshold: 0.4, distance: 40 },
-  );
-  return { entries, fuse };
+  return {
+    entries,
+    allNames: [...new Set(entries.flatMap(({ names }) => names))],
+  };
 }
 
 function getIndex(language) {
@@ -63,14 +56,16 @@ export function searchCountries(query, language = "en") {
   const normalizedQuery = normalizeName(query);
   if (!normalizedQuery) return getSortedCountries(language);
 
-  const { entries, fuse } = getIndex(language);
+  const { entries, allNames } = getIndex(language);
+  const words = normalizedQuery.split(" ");
   const matches = MATCH_RULES.flatMap((isMatch) =>
-    entries.filter((entry) => isMatch(entry, normalizedQuery)),
+    entries.filter((entry) => isMatch(entry, normalizedQuery, words)),
   );
   if (matches.length > 0 || normalizedQuery.length < MIN_FUZZY_QUERY_LENGTH) {
     return getUniqueCountries(matches);
   }
-  return getUniqueCountries(
-    fuse.search(normalizedQuery).map(({ item }) => item),
-  ).slice(0, MAX_FUZZY_RESULT_COUNT);
+  const similarEntries = findSimilarNames(allNames, normalizedQuery)
+    .slice(0, MAX_FUZZY_RESULT_COUNT)
+    .flatMap((name) => entries.filter(({ names }) => names.includes(name)));
+  return getUniqueCountries(similarEntries);
 }

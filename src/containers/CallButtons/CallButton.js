@@ -8,9 +8,18 @@ import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
 // Fits "Ambulance" or five digits at the default text size. Larger text wraps the row.
 const MIN_WIDTH = 84;
+const MAX_LARGE_DIGIT_COUNT = 4;
 
 /** Opens the dialler with `number`, or offers to copy it on a device that cannot call. */
-export function CallButton({ number, caption, label, icon, tone, isLarge }) {
+export function CallButton({
+  number,
+  caption,
+  label,
+  icon,
+  tone,
+  isLarge,
+  style,
+}) {
   const { t } = useTranslation("countries");
   const { telephony, sharing } = useRuntime().services;
   const { tones } = useAppTheme();
@@ -29,7 +38,7 @@ export function CallButton({ number, caption, label, icon, tone, isLarge }) {
   return (
     <>
       <Touchable
-        label={label}
+        label={label ?? t("call.label", { service: caption, number })}
         hint={t("call.hint")}
         onPress={dialNumber}
         style={[
@@ -39,19 +48,24 @@ export function CallButton({ number, caption, label, icon, tone, isLarge }) {
             flexBasis: MIN_WIDTH * fontScale,
             backgroundColor: tones[tone].container,
           },
+          style,
         ]}
       >
         <View style={styles.numberRow}>
           <Icon name={icon} size={sizes.iconMedium} tone={tone} />
-          <Text variant="number" tone={tone}>
+          <Text
+            variant={
+              number.length > MAX_LARGE_DIGIT_COUNT ? "subtitle" : "number"
+            }
+            weight="extraBold"
+            tone={tone}
+          >
             {number}
           </Text>
         </View>
-        {caption ? (
-          <Text variant="captionStrong" tone={tone} align="center">
-            {caption}
-          </Text>
-        ) : null}
+        <Text variant="captionStrong" tone={tone} align="center">
+          {caption}
+        </Text>
       </Touchable>
       {hasDialFailed && (
         <ConfirmDialog

@@ -10,56 +10,27 @@ import { spacing } from "~/theme";
 
 import { CallButton } from "./CallButton";
 
+export { CallButton };
+
 export const SERVICE_ICONS = {
   police: "police-badge",
   fire: "fire",
   ambulance: "ambulance",
 };
 
-export function CallButtonRow({ children }) {
-  return <View style={styles.row}>{children}</View>;
-}
-
 /** Calls `number` for `service`. A null `number` calls 112 instead. */
-export function ServiceCallButton({
-  service,
-  number,
-  hasCaption = true,
-  isLarge,
-}) {
+function ServiceCallButton({ service, number, isLarge }) {
   const { t } = useTranslation("countries");
-  const serviceName = t(`service.${service}`);
-  const dialledNumber = number ?? MOBILE_EMERGENCY_NUMBER;
-  return (
-    <CallButton
-      number={dialledNumber}
-      caption={hasCaption ? serviceName : null}
-      label={t(number ? "call.label" : "call.unknownLabel", {
-        service: serviceName,
-        number: dialledNumber,
-      })}
-      icon={number ? SERVICE_ICONS[service] : "help-circle-outline"}
-      tone={number ? service : "neutral"}
-      isLarge={isLarge}
-    />
-  );
-}
-
-function MobileCallButton({ isLarge }) {
-  const { t } = useTranslation("countries");
-  return (
-    <CallButton
-      number={MOBILE_EMERGENCY_NUMBER}
-      caption={t("call.mobileCaption")}
-      label={t("call.label", {
-        service: t("call.mobileCaption"),
+  const caption = t(`service.${service}`);
+  const buttonProps = number
+    ? { number, icon: SERVICE_ICONS[service], tone: service }
+    : {
         number: MOBILE_EMERGENCY_NUMBER,
-      })}
-      icon="phone"
-      tone="info"
-      isLarge={isLarge}
-    />
-  );
+        label: t("call.unknownLabel", { service: caption }),
+        icon: "help-circle-outline",
+        tone: "neutral",
+      };
+  return <CallButton caption={caption} isLarge={isLarge} {...buttonProps} />;
 }
 
 /** The police, fire and ambulance buttons of `country`, or one for 112 when none is known. */
@@ -72,9 +43,15 @@ export function CallButtons({ country, isLarge = false }) {
 
   return (
     <View style={styles.container}>
-      <CallButtonRow>
+      <View style={styles.row}>
         {hasNoNumber ? (
-          <MobileCallButton isLarge={isLarge} />
+          <CallButton
+            number={MOBILE_EMERGENCY_NUMBER}
+            caption={t("call.mobileCaption")}
+            icon="phone"
+            tone="info"
+            isLarge={isLarge}
+          />
         ) : (
           EMERGENCY_SERVICES.map((service) => (
             <ServiceCallButton
@@ -85,7 +62,7 @@ export function CallButtons({ country, isLarge = false }) {
             />
           ))
         )}
-      </CallButtonRow>
+      </View>
       {country && missingServices.length > 0 && (
         <Text variant="caption" tone="muted">
           {t(hasNoNumber ? "missing.all" : "missing.some", {

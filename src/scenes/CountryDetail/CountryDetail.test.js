@@ -23,6 +23,14 @@ describe("CountryDetail", () => {
     expect(app.phone.getState().dialledNumbers).toEqual(["091"]);
   });
 
+  it("lists once an alternate number that reaches every service", async () => {
+    await openCountry("AT");
+
+    expect(
+      screen.getByRole("button", { name: /call 112$/ }),
+    ).toHaveAccessibleName("Police, Fire, Ambulance, call 112");
+  });
+
   it("gives the date of the numbers", async () => {
     await openCountry("ES");
 

@@ -1,37 +1,43 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Card, Section, Text } from "~/components";
-import { CallButtonRow, ServiceCallButton } from "~/containers/CallButtons";
+import { Card, Section } from "~/components";
+import { CallButton, SERVICE_ICONS } from "~/containers/CallButtons";
 import { EMERGENCY_SERVICES } from "~/countries/countries";
 import { spacing } from "~/theme";
 
+function OtherNumberButton({ number, services }) {
+  const { t } = useTranslation("countries");
+  const isShared = services.length > 1;
+  return (
+    <CallButton
+      number={number}
+      caption={services.map((service) => t(`service.${service}`)).join(", ")}
+      icon={isShared ? "phone" : SERVICE_ICONS[services[0]]}
+      tone={isShared ? "info" : services[0]}
+      style={isShared && styles.fullRow}
+    />
+  );
+}
+
+/** Lists each alternate number once, with the services that it reaches. */
 export function OtherNumbers({ alternates }) {
   const { t } = useTranslation("countries");
-  const services = EMERGENCY_SERVICES.filter(
-    (service) => alternates[service].length > 0,
-  );
-  if (services.length === 0) return null;
+  const entries = [...new Set(Object.values(alternates).flat())]
+    .map((number) => ({
+      number,
+      services: EMERGENCY_SERVICES.filter((service) =>
+        alternates[service].includes(number),
+      ),
+    }))
+    .sort((first, second) => second.services.length - first.services.length);
+  if (entries.length === 0) return null;
 
   return (
     <Section title={t("detail.otherNumbers")}>
       <Card style={styles.card}>
-        {services.map((service) => (
-          <View key={service} style={styles.service}>
-            <Text variant="label" style={styles.serviceName}>
-              {t(`service.${service}`)}
-            </Text>
-            <CallButtonRow>
-              {alternates[service].map((number) => (
-                <ServiceCallButton
-                  key={number}
-                  service={service}
-                  number={number}
-                  hasCaption={false}
-                />
-              ))}
-            </CallButtonRow>
-          </View>
+        {entries.map((entry) => (
+          <OtherNumberButton key={entry.number} {...entry} />
         ))}
       </Card>
     </Section>
@@ -39,7 +45,11 @@ export function OtherNumbers({ alternates }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, gap: spacing.md },
-  service: { gap: spacing.xs },
-  serviceName: { paddingLeft: spacing.xs },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: spacing.md,
+    gap: spacing.sm,
+  },
+  fullRow: { flexBasis: "100%" },
 });

@@ -10,16 +10,20 @@ const LABEL_FONT = "12px system-ui, sans-serif";
 /** Returns the towns in view, largest first, with their positions in pixels. */
 export function findVisibleTowns(map) {
   const bounds = map.getBounds();
-  const centerLon = map.getCenter().lng;
+  const center = map.getCenter();
   return towns
     .filter(([, lat]) => lat > bounds.getSouth() && lat < bounds.getNorth())
     .map(([name, lat, lon]) => ({
       name,
       // The world repeats at the antimeridian: take the copy nearest to the centre.
-      position: [lat, lon + 360 * Math.round((centerLon - lon) / 360)],
+      position: [lat, lon + 360 * Math.round((center.lng - lon) / 360)],
     }))
     .filter(({ position }) => bounds.contains(position))
-    .map((town) => ({ ...town, ...map.latLngToContainerPoint(town.position) }));
+    .map((town) => ({
+      ...town,
+      ...map.latLngToContainerPoint(town.position),
+      distanceM: center.distanceTo(town.position),
+    }));
 }
 
 function createLabel(name, side, position) {

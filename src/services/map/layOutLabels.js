@@ -6,6 +6,8 @@ const TOP_MARGIN_PX = 30;
 const BOTTOM_MARGIN_PX = 28;
 const LABEL_SPACING_PX = 20;
 const MARKER_RADIUS_PX = 16;
+// Zoomed out, the marker also covers towns that the user is far from.
+const MAX_MARKER_TOWN_DISTANCE_M = 10_000;
 const MAX_LABEL_COUNT = 18;
 
 function createBox(left, centerY, width, height = LABEL_HEIGHT_PX) {
@@ -31,7 +33,7 @@ function areOverlapping(first, second, spacingPx) {
  * marker or an edge. The largest town under the marker is named above it, with the side "marker".
  *
  * @param {object} view
- * @param {{ name: string, x: number, y: number }[]} view.towns In pixels, largest town first.
+ * @param {{ name: string, x: number, y: number, distanceM: number }[]} view.towns Largest first.
  * @param {{ x: number, y: number }} view.size The marker is at its centre.
  * @param {(name: string) => number} view.measureWidth
  * @returns {{ town: object, side: "left" | "right" | "marker" }[]}
@@ -47,7 +49,9 @@ export function layOutLabels({ towns, size, measureWidth }) {
   const labels = [];
 
   const markerTown = towns.find(
-    ({ x, y }) => Math.hypot(x - center.x, y - center.y) < MARKER_RADIUS_PX,
+    ({ x, y, distanceM }) =>
+      distanceM <= MAX_MARKER_TOWN_DISTANCE_M &&
+      Math.hypot(x - center.x, y - center.y) < MARKER_RADIUS_PX,
   );
   if (markerTown) {
     const width = measureWidth(markerTown.name);

@@ -12,11 +12,17 @@ function getLabelSides(towns) {
 describe("layOutLabels", () => {
   it("names the largest town under the marker above it", () => {
     const towns = [
-      { name: "Lyon", x: 205, y: 203 },
-      { name: "Villeurbanne", x: 200, y: 200 },
+      { name: "Lyon", x: 205, y: 203, distanceM: 5000 },
+      { name: "Villeurbanne", x: 200, y: 200, distanceM: 0 },
     ];
 
     expect(getLabelSides(towns)).toEqual([["Lyon", "marker"]]);
+  });
+
+  it("does not name the marker after a distant town that it covers", () => {
+    const towns = [{ name: "Turin", x: 205, y: 203, distanceM: 150_000 }];
+
+    expect(getLabelSides(towns)).toEqual([]);
   });
 
   it("drops the smaller of two towns that collide", () => {
