@@ -1,0 +1,4 @@
+import { registerApp } from "~/app/registerApp";
+import { createDeviceServices } from "~/services/createDeviceServices";
+
+registerApp(createDeviceServices());
