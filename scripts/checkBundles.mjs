@@ -12,9 +12,10 @@ import path from "node:path";
 
 const platforms =
   process.argv.length > 2 ? process.argv.slice(2) : ["android", "ios"];
-const outputDirectory = mkdtempSync(path.join(tmpdir(), "wayflare-export-"));
+const tempDirectory = mkdtempSync(path.join(tmpdir(), "wayflare-export-"));
+const outputDirectory = path.join(tempDirectory, "dist");
 process.on("exit", () =>
-  rmSync(outputDirectory, { recursive: true, force: true }),
+  rmSync(tempDirectory, { recursive: true, force: true }),
 );
 
 const readJson = (file) =>
@@ -30,7 +31,15 @@ execFileSync(
     outputDirectory,
     ...platforms.flatMap((platform) => ["--platform", platform]),
   ],
-  { stdio: "inherit" },
+  {
+    stdio: "inherit",
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: "https://api.example.com",
+      // Metro caches the inlined address under TMPDIR, where a real release must not find it.
+      TMPDIR: tempDirectory,
+    },
+  },
 );
 
 const { fileMetadata } = readJson("metadata.json");
