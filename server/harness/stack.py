@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import signal
 import subprocess
 import sys
 from collections.abc import Iterator
@@ -70,6 +71,9 @@ def _create_database() -> Iterator[str]:
 def start_stack(*, short_delays: bool, web_process_count: int = 2) -> Iterator[Stack]:
     """`short_delays` shortens the retry delays and the lease, for use in tests."""
     with ExitStack() as cleanup:
+        # SIGTERM's default action would skip the cleanup and leave the services running.
+        previous_handler = signal.signal(signal.SIGTERM, signal.default_int_handler)
+        cleanup.callback(signal.signal, signal.SIGTERM, previous_handler)
         directory = Path(cleanup.enter_context(TemporaryDirectory(prefix="wayflare-harness-")))
         database_url = cleanup.enter_context(_create_database())
         web_port, smtp_port, redis_port = (find_free_port() for _ in range(3))

@@ -14,7 +14,7 @@ from core.digests import compute_digest
 from core.errors import LimitExceededError
 from core.limits import enforce_rate_limit, lock_counter
 from relay.models import Delivery, Mail, Queue, State
-from relay.tasks import wake_workers
+from relay.tasks import wake_worker
 
 QUOTA_WINDOW = timedelta(days=1)
 
@@ -54,7 +54,7 @@ def accept_mail(
         for recipient in recipients
     )
     if mail.send_at == now:
-        transaction.on_commit(lambda: wake_workers(queue, len(recipients)))
+        transaction.on_commit(lambda: wake_worker(queue))
 
 
 def _consume_quota(user: User, recipients: list[str]) -> None:

@@ -13,7 +13,6 @@ logger = logging.getLogger(__name__)
 
 # A worker that is shutting down finishes at most this many deliveries.
 DELIVERIES_PER_TASK = 20
-MAX_WOKEN_WORKER_COUNT = 4
 MAIL_RETENTION = timedelta(days=30)
 PURGE_BATCH_SIZE = 1000
 # A younger file may belong to a request that has not committed yet.
@@ -26,18 +25,19 @@ def send_due_deliveries(queue: str) -> None:
 
     The task names no delivery, so losing or repeating it loses and repeats no mail.
     """
-    for _ in range(DELIVERIES_PER_TASK):
+    for index in range(DELIVERIES_PER_TASK):
         delivery = claim_due_delivery(queue)
         if delivery is None:
             return
+        if index == 0:
+            # The next task sends in parallel if a worker is idle, or else continues after this one.
+            wake_worker(queue)
         attempt_delivery(delivery)
-    wake_workers(queue, 1)
 
 
-def wake_workers(queue: str, delivery_count: int) -> None:
+def wake_worker(queue: str) -> None:
     try:
-        for _ in range(min(delivery_count, MAX_WOKEN_WORKER_COUNT)):
-            send_due_deliveries.apply_async((str(queue),), queue=str(queue))
+        send_due_deliveries.apply_async((str(queue),), queue=str(queue))
     except BrokerError as error:
         logger.error("Broker is unavailable; queue %s waits for the sweep: %s", queue, error)
 

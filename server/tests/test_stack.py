@@ -84,6 +84,17 @@ def test_mail_accepted_while_redis_is_down_is_delivered(stack, sender, recipient
     assert len(stack.inbox.find_messages(recipient)) == 1
 
 
+def test_workers_and_web_reconnect_to_postgresql(stack, sender, recipient):
+    stack.database.execute(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+    )
+
+    wait_until_sent(sender, post_alert(sender, recipient))
+
+    assert len(stack.inbox.find_messages(recipient)) == 1
+
+
 def test_health_reports_the_broker(stack):
     with stack.interrupt_service("redis"):
         assert get_health(stack) == {"database": "ok", "broker": "unavailable"}
