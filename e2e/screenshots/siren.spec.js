@@ -71,7 +71,7 @@ test("siren on and off", async ({ app, capture, page, t }) => {
   await page.emulateMedia({ reducedMotion: "no-preference" });
   // The strobe is unmounted in the background, which holds the screen in its unlit phase.
   await app.open({ ...SIREN, isForeground: false });
-  await expect(page.getByText(t("sound:player.screenAndTorch"))).toBeVisible();
+  await expect(page.getByText(t("sound:player.flashing"))).toBeVisible();
   await capture("sound-siren");
 
   await page.getByRole("button", { name: t("sound:siren.stop") }).click();

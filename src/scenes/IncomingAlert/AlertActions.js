@@ -6,7 +6,7 @@ import { usePlayingSoundName } from "~/hooks/usePlayingSoundName";
 import { useRuntime } from "~/hooks/useRuntime";
 import { spacing } from "~/theme";
 
-export function AlertActions({ callbackPhone, mapLink }) {
+export function AlertActions({ senderPhone, mapLink }) {
   const { t } = useTranslation("sound");
   const { sharing, sound, telephony } = useRuntime().services;
   const { showSnackbar } = useSnackbar();
@@ -14,10 +14,10 @@ export function AlertActions({ callbackPhone, mapLink }) {
 
   async function callSender() {
     await sound.stop();
-    const isDialled = await telephony.dial(callbackPhone);
+    const isDialled = await telephony.dial(senderPhone);
     if (!isDialled) {
       showSnackbar({
-        message: t("incoming.callFailed", { phone: callbackPhone }),
+        message: t("incoming.callFailed", { phone: senderPhone }),
       });
     }
   }
@@ -39,7 +39,7 @@ export function AlertActions({ callbackPhone, mapLink }) {
   return (
     <>
       <View style={styles.links}>
-        {callbackPhone && (
+        {senderPhone && (
           <Button
             {...linkProps}
             icon="phone"

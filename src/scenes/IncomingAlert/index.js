@@ -5,7 +5,7 @@ import { Card, EmptyState, Icon, Screen, Text } from "~/components";
 import { formatPhoneNumber } from "~/contacts/formatPhoneNumber";
 import { useAppStore } from "~/hooks/useAppStore";
 import { formatDateTime } from "~/i18n/formatTime";
-import { parseIncomingAlert } from "~/remoteSiren/parseIncomingAlert";
+import { parseAlertText } from "~/remoteSiren/parseAlertText";
 import { sizes, spacing } from "~/theme";
 
 import { AlertActions } from "./AlertActions";
@@ -29,11 +29,10 @@ export function IncomingAlert() {
     );
   }
 
-  const { senderName, senderPhone, receivedAt } = incomingAlert;
-  const { body, callbackPhone, mapLink } = parseIncomingAlert(
-    incomingAlert,
-    keyword,
-  );
+  const { senderName, senderPhone, text, receivedAt } = incomingAlert;
+  const { body, mapLink } = parseAlertText(text, keyword);
+  // An alphanumeric sender has a name of its own choice, and no number.
+  const isContact = Boolean(senderName && senderPhone);
   const phoneLabel = senderPhone && formatPhoneNumber(senderPhone);
   const sender = senderName ?? phoneLabel;
   const details = [
@@ -45,7 +44,7 @@ export function IncomingAlert() {
     <Screen
       testID="incoming-alert-screen"
       gradient="sos"
-      footer={<AlertActions callbackPhone={callbackPhone} mapLink={mapLink} />}
+      footer={<AlertActions senderPhone={senderPhone} mapLink={mapLink} />}
     >
       <View style={styles.heading}>
         <Icon name="alarm-light" size={sizes.touchTarget} tone="onColor" />
@@ -59,14 +58,14 @@ export function IncomingAlert() {
         </Text>
       </View>
       {body ? (
-        <Card isPadded>
+        <Card isPadded tabIndex={0}>
           <Text selectable variant="bodyLarge">
             {body}
           </Text>
         </Card>
       ) : null}
       <Text variant="caption" tone="onColor" align="center">
-        {t(senderName ? "incoming.advice" : "incoming.unknownAdvice")}
+        {t(isContact ? "incoming.advice" : "incoming.unknownAdvice")}
       </Text>
     </Screen>
   );

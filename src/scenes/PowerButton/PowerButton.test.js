@@ -28,7 +28,7 @@ it("cannot be turned on before the question on Android's call is answered", asyn
 it("opens Android's emergency setting", async () => {
   const app = await renderPowerButton();
 
-  await pressControl("button", "Open Android's setting");
+  await pressControl("button", "Open Android settings");
 
   expect(app.phone.getState().openedSettings).toEqual(["systemEmergency"]);
 });

@@ -21,7 +21,11 @@ export function ServiceStatus() {
   return (
     <>
       {isPowerButtonRunning ? (
-        <Banner tone="success" message={t("power.running")} />
+        <Banner
+          tone="success"
+          title={t("power.running")}
+          message={t("power.pattern")}
+        />
       ) : (
         <Banner
           tone="error"

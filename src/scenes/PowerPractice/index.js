@@ -13,7 +13,6 @@ const APPEARANCES = {
   waiting: { icon: "power", tone: "info" },
   counting: { icon: "power", tone: "info" },
   complete: { icon: "check-bold", tone: "success" },
-  ended: { icon: "timer-off-outline", tone: "warning" },
 };
 
 function PressIndicator({ pressCount }) {
@@ -33,7 +32,7 @@ function PressIndicator({ pressCount }) {
 
 export function PowerPractice({ navigation }) {
   const { t } = useTranslation("triggers");
-  const { status, pressCount, restartSession } = usePracticeSession();
+  const { status, pressCount, resetAttempt } = usePracticeSession();
   const title = t(`practice.${status}Title`, {
     pressCount,
     total: REQUIRED_PRESS_COUNT,
@@ -50,7 +49,7 @@ export function PowerPractice({ navigation }) {
             <Button
               variant="outlined"
               label={t("practice.restart")}
-              onPress={restartSession}
+              onPress={resetAttempt}
             />
           )}
           <Button
@@ -60,13 +59,13 @@ export function PowerPractice({ navigation }) {
         </>
       }
     >
-      {status !== "ended" && <Banner message={t("practice.notice")} />}
+      <Banner title={t("practice.notice")} message={t("practice.timeLimit")} />
       <EmptyState
         {...APPEARANCES[status]}
         title={title}
         message={t(`practice.${status}Message`)}
       >
-        {status !== "ended" && <PressIndicator pressCount={pressCount} />}
+        <PressIndicator pressCount={pressCount} />
       </EmptyState>
     </Screen>
   );

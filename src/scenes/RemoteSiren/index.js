@@ -78,7 +78,7 @@ export function RemoteSiren() {
           message={t("remote.unavailable.message")}
         />
       )}
-      <Section title={t("keyword.title")}>
+      <Section>
         <FormTextField
           control={control}
           name="keyword"

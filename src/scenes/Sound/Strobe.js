@@ -8,7 +8,7 @@ import { useAppTheme } from "~/theme";
 const LIT_DURATION_MS = 200;
 const UNLIT_DURATION_MS = 300;
 
-function StrobeLight({ hasTorch }) {
+function StrobeLight() {
   const { TorchView } = useRuntime().services.sound;
   const { colors } = useAppTheme();
   const [isLit, setIsLit] = useState(false);
@@ -22,7 +22,7 @@ function StrobeLight({ hasTorch }) {
 
   return (
     <>
-      {hasTorch && <TorchView isOn={isLit} />}
+      <TorchView isOn={isLit} />
       {isLit && (
         <View
           testID="strobe-flash"
@@ -34,11 +34,11 @@ function StrobeLight({ hasTorch }) {
 }
 
 /** Flashes the screen and the torch. Timers pause in the background, so it unmounts the torch there. */
-export function Strobe({ hasTorch }) {
+export function Strobe() {
   const { lifecycle } = useRuntime().services;
   const isForeground = useSyncExternalStore(
     lifecycle.onChange,
     lifecycle.isForeground,
   );
-  return isForeground ? <StrobeLight hasTorch={hasTorch} /> : null;
+  return isForeground ? <StrobeLight /> : null;
 }

@@ -24,10 +24,6 @@ export function Sound({ route }) {
     "settings",
     (state) => state.isStrobeEnabled,
   );
-  const hasTorch = useAppStore(
-    "device",
-    (state) => state.permissions.camera === "granted",
-  );
   const isMotionReduced = useReduceMotion();
   const isFocused = useIsFocused();
 
@@ -45,15 +41,14 @@ export function Sound({ route }) {
         ? "player.fullVolume"
         : "player.raiseVolume",
     );
-    if (!isFlashing) return volume;
-    return `${volume} · ${t(hasTorch ? "player.screenAndTorch" : "player.screenOnly")}`;
+    return isFlashing ? `${volume} · ${t("player.flashing")}` : volume;
   }
 
   return (
     <Screen
       testID="sound-screen"
       gradient={name}
-      background={isFlashing && isFocused && <Strobe hasTorch={hasTorch} />}
+      background={isFlashing && isFocused && <Strobe />}
       contentStyle={styles.content}
       footer={
         <>
