@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Avatar, Card, ListRow, Section, useSnackbar } from "~/components";
+import { formatDestinations } from "~/contacts/formatPhoneNumber";
+import { useRuntime } from "~/hooks/useRuntime";
+
+export function SavedContacts({ contacts }) {
+  const { t } = useTranslation("onboarding");
+  const { services } = useRuntime();
+  const navigation = useNavigation();
+  const { showSnackbar } = useSnackbar();
+
+  async function shareIntroduction() {
+    try {
+      await services.sharing.shareText(t("contact.introduction"));
+    } catch {
+      showSnackbar({ message: t("contact.shareFailed") });
+    }
+  }
+
+  return (
+    <Section title={t("contact.saved")}>
+      <Card>
+        {contacts.map((contact) => (
+          <ListRow
+            key={contact.id}
+            leading={<Avatar name={contact.name} />}
+            title={contact.name}
+            subtitle={formatDestinations(contact)}
+            hint={t("contacts:editHint")}
+            onPress={() =>
+              navigation.navigate("ContactForm", { contactId: contact.id })
+            }
+          />
+        ))}
+        <ListRow
+          icon="plus"
+          title={t("contact.addAnother")}
+          onPress={() => navigation.navigate("ContactForm")}
+        />
+      </Card>
+      <Card>
+        <ListRow
+          icon="share-variant"
+          title={t("contact.share.title")}
+          subtitle={t("contact.share.subtitle")}
+          onPress={shareIntroduction}
+        />
+      </Card>
+    </Section>
+  );
+}
