@@ -380,7 +380,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: The id is not a lower-case UUID.
+          description: The id is not a UUID.
         '429':
           headers:
             Retry-After:

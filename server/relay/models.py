@@ -2,7 +2,7 @@ from typing import Any
 
 from django.conf import settings
 from django.db import models, transaction
-from django.db.models.signals import post_delete
+from django.db.models.signals import post_delete, pre_delete
 from django.dispatch import receiver
 
 from accounts.models import User
@@ -103,6 +103,12 @@ class Block(models.Model):
 def _delete_photo_on_commit(mail: Mail) -> None:
     if name := mail.photo.name:
         transaction.on_commit(lambda: mail.photo.storage.delete(name), robust=True)
+
+
+@receiver(pre_delete, sender=User)
+def lock_mail_before_cascade(instance: User, **kwargs: Any) -> None:
+    """Workers lock a mail before its deliveries. The cascade's opposite order would deadlock."""
+    list(Mail.objects.select_for_update().filter(user=instance).values_list("id"))
 
 
 @receiver(post_delete, sender=Mail)

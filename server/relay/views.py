@@ -81,6 +81,7 @@ class PhotoMailView(APIView):
         return _submit_mail(request, PhotoMailSerializer)
 
 
+@extend_schema(parameters=[OpenApiParameter("id", UUID, OpenApiParameter.PATH)])
 class MailStatusView(APIView):
     @extend_schema(
         operation_id="getMail",
@@ -101,7 +102,7 @@ class MailStatusView(APIView):
         responses=describe_responses(
             {
                 200: MailStatusSerializer,
-                404: describe_error("The id is not a lower-case UUID."),
+                404: describe_error("The id is not a UUID."),
                 429: describe_error("`rate_limited`."),
             }
         ),

@@ -38,6 +38,12 @@ def test_status_lists_each_recipient(db, time_machine):
     }
 
 
+def test_id_is_accepted_in_upper_case(client):
+    post_mail(client, key=KEY.upper())
+
+    assert client.get(f"/mail/{KEY.upper()}").json()["id"] == KEY
+
+
 def test_unknown_id_is_not_found(client):
     assert get_error(client.get(PATH)) == (404, "not_found", None)
 
