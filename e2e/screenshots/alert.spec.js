@@ -144,3 +144,23 @@ test("empty history", async ({ app, page, t, capture }) => {
   await expect(page.getByText(t("alert:history.empty.title"))).toBeVisible();
   await capture("history-empty");
 });
+
+test("error fallback", async ({ app, page, t, capture }) => {
+  // HistoryDetail throws while rendering when it has no params.
+  await app.open({ ...FAMILY, route: "HistoryDetail" });
+  await expect(page.getByText(t("home:error.title"))).toBeVisible();
+  await capture("error-fallback");
+});
+
+test("missed check-in", async ({ app, page, t, capture }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await page.clock.setFixedTime(Date.now());
+  await app.open(FAMILY);
+  await page.evaluate(() =>
+    window.preview.runtime.engine.startAlert({ trigger: "checkIn" }),
+  );
+  await expect(
+    page.getByText(t("alert:countdown.missedCheckIn")),
+  ).toBeVisible();
+  await capture("countdown-missed-check-in");
+});

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { radii, sizes, spacing, useAppTheme } from "~/theme";
+import { breakpoints, radii, sizes, spacing, useAppTheme } from "~/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -26,6 +26,8 @@ export function Banner({
   ...props
 }) {
   const { tones } = useAppTheme();
+  const isStacked =
+    useWindowDimensions().fontScale > breakpoints.largeFontScale;
   const content = (
     <>
       <Icon name={icon} size={sizes.iconMedium} tone={tone} />
@@ -49,7 +51,12 @@ export function Banner({
 
   return (
     <View
-      style={[styles.banner, { backgroundColor: tones[tone].container }, style]}
+      style={[
+        styles.banner,
+        !isStacked && styles.row,
+        { backgroundColor: tones[tone].container },
+        style,
+      ]}
       {...props}
     >
       {onPress ? (
@@ -67,7 +74,7 @@ export function Banner({
         <Touchable
           label={action.label}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, isStacked && styles.stackedAction]}
         >
           <Text variant="label" weight="bold" tone={tone} align="right">
             {action.label}
@@ -80,21 +87,23 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: "row",
     borderRadius: radii.button,
     paddingRight: spacing.xs,
   },
+  row: { flexDirection: "row" },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1, paddingVertical: 2 },
+  stackedAction: { maxWidth: "100%", minHeight: sizes.touchTarget },
   action: {
     minWidth: sizes.touchTarget,
     maxWidth: "36%",

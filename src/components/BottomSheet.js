@@ -32,7 +32,7 @@ export function BottomSheet({
           !isScrollable && styles.fill,
           {
             backgroundColor: colors.background,
-            marginTop: insets.top + spacing.xxl,
+            marginTop: insets.top + spacing.sm,
             paddingBottom: insets.bottom,
           },
         ]}

@@ -32,7 +32,10 @@ export function ConfirmDialog({
     >
       <View
         testID="confirm-dialog"
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.surface, borderColor: colors.cardOutline },
+        ]}
       >
         <ScrollView
           contentContainerStyle={styles.content}
@@ -78,6 +81,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: "100%",
     maxWidth: 400,
+    borderWidth: 1,
     maxHeight: "85%",
     borderRadius: radii.sheet,
   },

@@ -1,5 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -34,6 +35,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsScreenFocused();
   const gradient = gradients[gradientName] ?? null;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasDivider = !gradient && contentHeight - spacing.lg > viewportHeight;
   const paddingStyle = isPadded && styles.padded;
 
   return (
@@ -81,6 +85,13 @@ export function Screen({
             <View style={styles.fill}>
               {isScrollable ? (
                 <ScrollView
+                  tabIndex={0}
+                  onLayout={(event) =>
+                    setViewportHeight(event.nativeEvent.layout.height)
+                  }
+                  onContentSizeChange={(_width, height) =>
+                    setContentHeight(height)
+                  }
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={[
                     styles.scrollContent,
@@ -97,7 +108,16 @@ export function Screen({
               )}
               {isFocused && <SnackbarOutlet />}
             </View>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View
+                style={[
+                  styles.footer,
+                  hasDivider && { borderTopColor: colors.cardOutline },
+                ]}
+              >
+                {footer}
+              </View>
+            ) : null}
           </View>
         </KeyboardAvoidingView>
       </View>
@@ -113,5 +133,11 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     gap: spacing.md,
   },
-  footer: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: "transparent",
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.md,
+  },
 });

@@ -25,5 +25,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.5 },
+  disabled: { opacity: 0.6 },
 });

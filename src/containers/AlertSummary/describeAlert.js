@@ -56,6 +56,30 @@ function describeSentAlert(alert, counts, { t, language }) {
   };
 }
 
+function describeEndedAlert(alert, counts, t) {
+  const description = {
+    ...END_APPEARANCES[alert.endReason],
+    title: t(`summary.ended.${alert.endReason}`),
+  };
+  const hasUnsentAllClear = alert.deliveries.some(
+    ({ kind, state }) =>
+      kind === "allClear" && state !== "sent" && state !== "cancelled",
+  );
+  if (hasUnsentAllClear)
+    return {
+      ...description,
+      tone: "warning",
+      message: t("summary.allClearUnsent"),
+    };
+  if (counts.alertedCount > 0)
+    return { ...description, message: t("summary.hadAlerted", counts) };
+  const isCancelled = getAlertState(alert) === "cancelled";
+  return {
+    ...description,
+    message: t(isCancelled ? "summary.nothingSent" : "summary.noneConfirmed"),
+  };
+}
+
 /**
  * Describes the outcome of `alert` in the user's words. `t` is bound to the alert namespace.
  *
@@ -65,17 +89,8 @@ export function describeAlert(alert, { t, language }) {
   const { alertedCount, contactCount } = countAlertedContacts(alert);
   const counts = { alertedCount, count: contactCount };
 
-  if (alert.endReason in END_APPEARANCES) {
-    const reachKey =
-      getAlertState(alert) === "cancelled"
-        ? "summary.nothingSent"
-        : "summary.hadAlerted";
-    return {
-      ...END_APPEARANCES[alert.endReason],
-      title: t(`summary.ended.${alert.endReason}`),
-      message: t(reachKey, counts),
-    };
-  }
+  if (alert.endReason in END_APPEARANCES)
+    return describeEndedAlert(alert, counts, t);
 
   const progress = getProgress(alert, alertedCount);
   const activeTone = alert.testMode ? "info" : "sos";

@@ -8,12 +8,15 @@ import { describeDelivery } from "./describeDelivery";
 
 export function DeliveryRow({ delivery, isFirstOfContact }) {
   const { t } = useTranslation("alert");
-  const { tone, icon, status, detail } = describeDelivery(delivery, t);
+  const { tone, icon, status, detail, accessibleName } = describeDelivery(
+    delivery,
+    t,
+  );
   return (
     <View
       accessible
       role="group"
-      aria-label={`${delivery.contactName}, ${detail}, ${status}`}
+      aria-label={accessibleName}
       style={[styles.row, !isFirstOfContact && styles.continuation]}
     >
       <View style={styles.avatar}>

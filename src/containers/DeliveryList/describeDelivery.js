@@ -25,14 +25,17 @@ function getReason({ state, error, usesComposer, chunkIndex, chunkCount }, t) {
 /**
  * Describes `delivery` in the user's words. `t` is bound to the alert namespace.
  *
- * @returns {{ tone: string, icon: string, status: string, detail: string }}
+ * @returns {{ tone: string, icon: string, status: string, detail: string, accessibleName: string }}
  */
 export function describeDelivery(delivery, t) {
   const statusName = delivery.deliveredAt ? "delivered" : delivery.state;
   const subject = t(`delivery.subject.${delivery.kind}.${delivery.channel}`);
+  const status = t(`delivery.status.${statusName}`);
+  const detail = [subject, getReason(delivery, t)].filter(Boolean).join(" · ");
   return {
     ...STATUS_APPEARANCES[statusName],
-    status: t(`delivery.status.${statusName}`),
-    detail: [subject, getReason(delivery, t)].filter(Boolean).join(" · "),
+    status,
+    detail,
+    accessibleName: `${delivery.contactName}, ${detail}, ${status}`,
   };
 }

@@ -11,7 +11,7 @@ export function DeliveryList({ deliveries, children }) {
   return (
     <Card style={styles.card}>
       {groupByContact(deliveries).flatMap((group) =>
-        group.deliveries.map((delivery, index) => (
+        group.map((delivery, index) => (
           <DeliveryRow
             key={delivery.id}
             delivery={delivery}

@@ -8,7 +8,7 @@ import { listAllClearRecipients } from "~/delivery/followUps";
 import { useRuntime } from "~/hooks/useRuntime";
 import { spacing } from "~/theme";
 
-export function EndAlertActions({ alert }) {
+export function EndAlertActions({ alert, size }) {
   const { t } = useTranslation("alert");
   const { engine } = useRuntime();
   const [openDialog, setOpenDialog] = useState(null);
@@ -31,6 +31,7 @@ export function EndAlertActions({ alert }) {
       {!alert.testMode && (
         <Button
           variant="outlined"
+          size={size}
           icon="shield-check"
           label={t("end.safe.action")}
           onPress={() => setOpenDialog("safe")}
@@ -39,6 +40,7 @@ export function EndAlertActions({ alert }) {
       )}
       <Button
         variant="outlined"
+        size={size}
         label={t("end.stop.action")}
         onPress={() => setOpenDialog("stop")}
         style={styles.button}

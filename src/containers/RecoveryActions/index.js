@@ -14,7 +14,7 @@ const canUseComposer = (delivery) =>
   isDirectSms(delivery) && delivery.kind !== "fullText";
 
 /** The next steps for those of `deliveries` that failed. */
-export function RecoveryActions({ alert, deliveries }) {
+export function RecoveryActions({ alert, deliveries, style }) {
   const { t } = useTranslation("alert");
   const { engine } = useRuntime();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function RecoveryActions({ alert, deliveries }) {
   if (failures.length === 0) return null;
 
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, style]}>
       {retryableFailures.length > 0 && (
         <RecoveryButton
           icon="refresh"

@@ -227,6 +227,18 @@ describe("ending the alert", () => {
     },
   );
 
+  it("warns while the all-clear has not gone", async () => {
+    const app = await renderAlert();
+    await app.setPhoneState({ hasSignal: false });
+
+    await pressButton("I'm safe now");
+    await pressButton("Yes, I'm safe");
+
+    expect(
+      screen.getByText("Not everyone has been told yet"),
+    ).toBeOnTheScreen();
+  });
+
   it("states how many messages Stop would cancel", async () => {
     await renderAlert({
       contacts: [CONTACTS.smsOnly, CONTACTS.withSiren],

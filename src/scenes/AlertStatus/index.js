@@ -1,21 +1,20 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { countAlertedContacts } from "~/alert/selectors";
 import { Button, Screen, Section, Text } from "~/components";
 import { AlertSummary } from "~/containers/AlertSummary";
-import { describeAlert } from "~/containers/AlertSummary/describeAlert";
 import { DeliveryList } from "~/containers/DeliveryList";
-import { describeDelivery } from "~/containers/DeliveryList/describeDelivery";
 import { EndAlertActions } from "~/containers/EndAlertActions";
 import { MissingAlert } from "~/containers/MissingAlert";
 import { RecoveryActions } from "~/containers/RecoveryActions";
-import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useAppStore } from "~/hooks/useAppStore";
 import { breakpoints } from "~/theme";
 
 import { CallForHelp } from "./CallForHelp";
 import { LocationUpdates } from "./LocationUpdates";
 import { SmsPermissionWarning } from "./SmsPermissionWarning";
+import { useStatusAnnouncement } from "./useStatusAnnouncement";
 
 export function AlertStatus({ navigation, route }) {
   const alert = useAppStore(
@@ -23,7 +22,14 @@ export function AlertStatus({ navigation, route }) {
     (state) => state.entries[route.params.alertId],
   );
   if (!alert) return <MissingAlert />;
-  return <AlertStatusView alert={alert} onDone={() => navigation.goBack()} />;
+  // The key resets the scroll position when the alert ends, so that its result is in view.
+  return (
+    <AlertStatusView
+      key={alert.endReason}
+      alert={alert}
+      onDone={() => navigation.goBack()}
+    />
+  );
 }
 
 // A location update is listed only while it needs attention.
@@ -32,49 +38,34 @@ function isListedMessage({ kind, state }) {
   return kind !== "allClear";
 }
 
-function formatAnnouncement(alert, deliveries, { t, language }) {
-  const failures = deliveries
-    .filter(({ state }) => state === "failed")
-    .map((delivery) => {
-      const { detail, status } = describeDelivery(delivery, t);
-      return `${delivery.contactName}, ${detail}, ${status}`;
-    });
-  return [describeAlert(alert, { t, language }).title, ...failures].join(". ");
-}
-
 function AlertStatusView({ alert, onDone }) {
-  const { t, i18n } = useTranslation("alert");
+  const { t } = useTranslation("alert");
   const { fontScale, height } = useWindowDimensions();
+  const isShortWindow = height < breakpoints.shortWindowHeight;
+  // With large text, pinned actions would leave the recipients no room.
+  const canPinActions = fontScale <= breakpoints.largeFontScale;
+  const isActive = alert.endedAt === null;
+  const isFinishedTest = alert.endReason === "finished";
   const messages = alert.deliveries.filter(isListedMessage);
   const allClears = alert.deliveries.filter(({ kind }) => kind === "allClear");
-  useAnnouncement(
-    formatAnnouncement(alert, [...messages, ...allClears], {
-      t,
-      language: i18n.language,
-    }),
-  );
+  useStatusAnnouncement(alert);
 
-  const isActive = alert.endedAt === null;
-  const callForHelp = isActive && !alert.testMode && <CallForHelp />;
-  const endActions = isActive ? (
-    <EndAlertActions alert={alert} />
+  const actions = isActive ? (
+    <>
+      {!alert.testMode && <CallForHelp />}
+      <EndAlertActions
+        alert={alert}
+        size={isShortWindow ? "compact" : "normal"}
+      />
+    </>
   ) : (
     <Button label={t("common:done")} onPress={onDone} />
   );
-  // Whatever would leave the recipients too little room scrolls with them.
-  const isHelpPinned = fontScale <= breakpoints.largeFontScale;
-  const isEndPinned =
-    !callForHelp || (isHelpPinned && height >= breakpoints.shortWindowHeight);
 
   return (
     <Screen
       title={t(alert.testMode ? "status.testTitle" : "status.title")}
-      footer={
-        <>
-          {isHelpPinned && callForHelp}
-          {isEndPinned && endActions}
-        </>
-      }
+      footer={canPinActions && actions}
       testID="alert-status-screen"
     >
       <AlertSummary alert={alert} />
@@ -85,22 +76,34 @@ function AlertStatusView({ alert, onDone }) {
           </DeliveryList>
         </Section>
       )}
-      {(isActive || alert.endReason === "finished") && (
+      {isShortWindow && (
+        <RecoveryActions
+          alert={alert}
+          deliveries={messages}
+          style={styles.leadingActions}
+        />
+      )}
+      {(isActive || isFinishedTest) && (
         <SmsPermissionWarning alertId={alert.id} deliveries={messages} />
       )}
       <Section title={allClears.length > 0 && t("status.alertSection")}>
         <DeliveryList deliveries={messages}>
-          <RecoveryActions alert={alert} deliveries={messages} />
+          {!isShortWindow && (
+            <RecoveryActions alert={alert} deliveries={messages} />
+          )}
         </DeliveryList>
       </Section>
       <LocationUpdates alert={alert} />
-      {alert.endReason === "finished" && (
+      {isFinishedTest && countAlertedContacts(alert).alertedCount > 0 && (
         <Text variant="caption" tone="muted" align="center">
           {t("status.testAdvice")}
         </Text>
       )}
-      {!isHelpPinned && callForHelp}
-      {!isEndPinned && endActions}
+      {!canPinActions && actions}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  leadingActions: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
+});

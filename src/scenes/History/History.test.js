@@ -38,7 +38,7 @@ it("lists the newest alert first, with its time and trigger", async () => {
 
   expect(rows).toHaveLength(2);
   expect(rows[0]).toHaveAccessibleName(
-    "Your contact was alerted, Sent at 21:47 with your location, 10 Jan 2027, 21:47 · SOS button",
+    "Your contact was alerted, Sent at 21:47 with your location, Active, 10 Jan 2027, 21:47 · SOS button",
   );
   expect(rows[1]).toHaveAccessibleName(
     "Alert cancelled, Nothing was sent, 10 Jan 2027, 21:47 · SOS button",

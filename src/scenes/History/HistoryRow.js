@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, Icon, ListRow, StatusChip, Text } from "~/components";
 import { describeAlert } from "~/containers/AlertSummary/describeAlert";
 import { formatDateTime } from "~/i18n/formatTime";
-import { radii, sizes, useAppTheme } from "~/theme";
+import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
 export function HistoryRow({ alert, onPress }) {
   const { t, i18n } = useTranslation("alert");
@@ -18,7 +18,9 @@ export function HistoryRow({ alert, onPress }) {
   return (
     <Card>
       <ListRow
-        label={[title, message, origin].join(", ")}
+        label={[title, message, isActive && t("history.active"), origin]
+          .filter(Boolean)
+          .join(", ")}
         leading={
           <View
             style={[styles.badge, { backgroundColor: tones[tone].container }]}
@@ -28,20 +30,26 @@ export function HistoryRow({ alert, onPress }) {
         }
         title={title}
         subtitle={message}
-        trailing={
-          isActive && <StatusChip tone="error" label={t("history.active")} />
-        }
         onPress={onPress}
       >
         <Text variant="caption" tone="muted">
           {origin}
         </Text>
+        {isActive && (
+          <StatusChip
+            tone="error"
+            icon="access-point"
+            label={t("history.active")}
+            style={styles.chip}
+          />
+        )}
       </ListRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  chip: { alignSelf: "flex-start", marginTop: spacing.sm },
   badge: {
     width: sizes.avatar,
     height: sizes.avatar,
