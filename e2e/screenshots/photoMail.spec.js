@@ -17,6 +17,10 @@ test("before the camera", async ({ app, capture, page, t }) => {
     ).toBeVisible();
     await capture(`photo-mail-${reason}`);
   }
+  async function setPermission(camera) {
+    await app.setPhoneState({ isForeground: false, permissions: { camera } });
+    await app.setPhoneState({ isForeground: true });
+  }
   await app.open({
     route: "PhotoMail",
     permissions: { camera: "undetermined" },
@@ -25,12 +29,12 @@ test("before the camera", async ({ app, capture, page, t }) => {
 
   await app.setStoreState("account", { email: "alex@example.com" });
   for (const camera of ["undetermined", "denied", "blocked", "unavailable"]) {
-    await app.setStoreState("device", { permissions: { camera } });
+    await setPermission(camera);
     await captureReason(camera);
   }
 
   await app.callPhone("camera.setSwitches", { failure: "start" });
-  await app.setStoreState("device", { permissions: { camera: "granted" } });
+  await setPermission("granted");
   await captureReason("cameraFailed");
 });
 

@@ -7,8 +7,9 @@ import { RequestErrorBanner } from "./RequestErrorBanner";
 export function StepLayout({ rootErrorKey, submitButton, children }) {
   return (
     <View style={styles.step}>
-      {children}
+      {/* Above the fields, where the keyboard cannot cover it. */}
       {rootErrorKey && <RequestErrorBanner errorKey={rootErrorKey} />}
+      {children}
       <View style={styles.submitButton}>{submitButton}</View>
     </View>
   );

@@ -8,7 +8,7 @@ export function OutboxButton() {
   const navigation = useNavigation();
   return (
     <IconButton
-      icon="tray-arrow-up"
+      icon="image-multiple-outline"
       label={t("outbox.title")}
       onPress={() => navigation.navigate("PhotoOutbox")}
     />

@@ -32,6 +32,8 @@ export function ResultStep({ entry, onTakeAnother }) {
     </>
   );
 
+  // Unreached addresses come first, so that a small screen shows them without scrolling.
+  const addresses = [...new Set([...unreachedRecipients, ...entry.recipients])];
   const getRowProps = (address) =>
     unreachedRecipients.includes(address)
       ? {
@@ -55,7 +57,7 @@ export function ResultStep({ entry, onTakeAnother }) {
         message={t(messageKey)}
       />
       <Card>
-        {entry.recipients.map((address) => (
+        {addresses.map((address) => (
           <ListRow key={address} title={address} {...getRowProps(address)} />
         ))}
       </Card>

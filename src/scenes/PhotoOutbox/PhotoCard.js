@@ -33,7 +33,7 @@ export function PhotoCard({ entry, onDelete }) {
         subtitle={entry.recipients.join(", ")}
         subtitleLineCount={2}
         trailing={hasActions && deleteButton}
-        style={styles.row}
+        style={[styles.row, hasActions && styles.rowWithButton]}
       >
         <StatusChip
           tone={tone}
@@ -62,7 +62,8 @@ export function PhotoCard({ entry, onDelete }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.lg, paddingRight: spacing.xs },
+  row: { paddingVertical: spacing.lg },
+  rowWithButton: { paddingRight: spacing.xs },
   chip: { alignSelf: "flex-start", marginTop: spacing.xs },
   details: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
 });

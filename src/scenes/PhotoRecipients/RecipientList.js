@@ -56,5 +56,5 @@ export function RecipientList({ recipients }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  row: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
 });
