@@ -7,6 +7,7 @@ import { useCheckIn } from "~/hooks/useCheckIn";
 import { useNow } from "~/hooks/useNow";
 
 import { formatDueTime, formatDuration } from "./formatTimer";
+import { getOutdatedSendAtMs } from "./getOutdatedSendAtMs";
 import { UncancelledMailBanner } from "./UncancelledMailBanner";
 
 /** Mounted only while a check-in is open, so that an idle Home has no 1 s interval. */
@@ -34,11 +35,20 @@ function TimerBanner() {
   if (!runningCheckIn) return null;
 
   const remainingMs = runningCheckIn.deadlineMs - nowMs;
+  const outdatedSendAtMs = getOutdatedSendAtMs(runningCheckIn);
+  const needsAttention =
+    remainingMs <= REMINDER_LEAD_MS || outdatedSendAtMs !== null;
   return (
     <Banner
-      tone={remainingMs <= REMINDER_LEAD_MS ? "warning" : "info"}
+      tone={needsAttention ? "warning" : "info"}
       icon="timer-outline"
       title={t("banner.running", { duration: formatDuration(remainingMs, t) })}
+      message={
+        outdatedSendAtMs &&
+        t("banner.outdatedMail", {
+          time: formatDueTime(outdatedSendAtMs, nowMs, i18n),
+        })
+      }
       action={{ label: t("banner.complete"), onPress: completeCheckIn }}
       onPress={openCheckIn}
     />

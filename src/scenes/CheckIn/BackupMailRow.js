@@ -5,6 +5,7 @@ import { ListRow, Text } from "~/components";
 
 const APPEARANCES = {
   planned: { icon: "email-outline" },
+  plannedOffline: { icon: "wifi-off", iconTone: "warning" },
   scheduled: { icon: "email-check-outline", iconTone: "success" },
   scheduling: { icon: "email-sync-outline", iconTone: "warning" },
   rescheduling: { icon: "email-sync-outline", iconTone: "warning" },

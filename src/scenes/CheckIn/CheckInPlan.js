@@ -27,7 +27,12 @@ export function CheckInPlan({ checkIn, deadlineMs, nowMs }) {
 
   const mail = checkIn
     ? describeScheduledMail({ contacts, account, checkIn })
-    : describePlannedMail({ contacts, account, deadlineMs });
+    : describePlannedMail({
+        contacts,
+        account,
+        deadlineMs,
+        isOnline: device.isOnline,
+      });
   const recipients = contacts.map((contact) => ({
     ...contact,
     channels: listUsableChannels(contact, { device, account }),

@@ -3,6 +3,7 @@ import {
   getScheduledMailStatus,
   SCHEDULED_MAIL_DELAY_MS,
 } from "~/checkIn/selectors";
+import { getOutdatedSendAtMs } from "~/containers/CheckInBanner/getOutdatedSendAtMs";
 import { isOpenOnServer } from "~/delivery/delivery";
 import { listEnabledChannels } from "~/readiness/listUsableChannels";
 
@@ -16,14 +17,19 @@ import { listEnabledChannels } from "~/readiness/listUsableChannels";
  */
 
 /** @returns {BackupMail} What a timer started now, and due at `deadlineMs`, would schedule. */
-export function describePlannedMail({ contacts, account, deadlineMs }) {
+export function describePlannedMail({
+  contacts,
+  account,
+  deadlineMs,
+  isOnline,
+}) {
   const names = contacts
     .filter((contact) => listEnabledChannels(contact).includes("email"))
     .map(({ name }) => name);
   if (names.length === 0) return { name: "noAddress", route: "Contacts" };
   if (!isSignedIn(account)) return { name: "signedOut", route: "SignIn" };
   return {
-    name: "planned",
+    name: isOnline ? "planned" : "plannedOffline",
     names,
     sendAtMs: deadlineMs + SCHEDULED_MAIL_DELAY_MS,
   };
@@ -33,8 +39,7 @@ export function describePlannedMail({ contacts, account, deadlineMs }) {
 export function describeScheduledMail({ contacts, account, checkIn }) {
   const { state, sendAtMs, error } = getScheduledMailStatus(checkIn);
   const { deadlineMs, deliveries } = checkIn;
-  const isOutdated =
-    sendAtMs !== null && sendAtMs < deadlineMs + SCHEDULED_MAIL_DELAY_MS;
+  const outdatedSendAtMs = getOutdatedSendAtMs(checkIn);
 
   if (state === "none") {
     const plannedMail = describePlannedMail({ contacts, account, deadlineMs });
@@ -44,11 +49,11 @@ export function describeScheduledMail({ contacts, account, checkIn }) {
     return {
       name: "failed",
       error,
-      sendAtMs: isOutdated ? sendAtMs : null,
+      sendAtMs: outdatedSendAtMs,
       route: error === "signedOut" ? "SignIn" : undefined,
     };
   }
-  if (isOutdated) return { name: "rescheduling", sendAtMs };
+  if (outdatedSendAtMs) return { name: "rescheduling", sendAtMs };
   if (state !== "scheduled") return { name: "scheduling" };
   const names = deliveries
     .filter(isOpenOnServer)
