@@ -60,5 +60,5 @@ test("Home says when the system has stopped the power button service", async ({
   });
   await app.setPhoneState({ isForeground: true });
 
-  await expect(page.getByText(/power button/i)).toBeVisible();
+  await expect(page.getByText("Power button SOS has stopped")).toBeVisible();
 });

@@ -69,8 +69,9 @@ test("siren under Reduce Motion", async ({ app, capture, page, t }) => {
 
 test("siren on and off", async ({ app, capture, page, t }) => {
   await page.emulateMedia({ reducedMotion: "no-preference" });
+  await app.open(SIREN);
   // The strobe is unmounted in the background, which holds the screen in its unlit phase.
-  await app.open({ ...SIREN, isForeground: false });
+  await app.setPhoneState({ isForeground: false });
   await expect(page.getByText(t("sound:player.flashing"))).toBeVisible();
   await capture("sound-siren");
 

@@ -7,7 +7,7 @@ import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useReduceMotion } from "~/hooks/useReduceMotion";
 import { useRuntime } from "~/hooks/useRuntime";
-import { radii, spacing } from "~/theme";
+import { radii, spacing, useAppTheme } from "~/theme";
 
 import { SoundEmblem } from "./SoundEmblem";
 import { Strobe } from "./Strobe";
@@ -18,6 +18,7 @@ const ICONS = { siren: "alarm-light", whistle: "whistle" };
 export function Sound({ route }) {
   const { name } = route.params;
   const { t } = useTranslation("sound");
+  const { gradients } = useAppTheme();
   const { services, stores } = useRuntime();
   const { status, startSound, stopSound } = useSoundPlayback(name);
   const isStrobeEnabled = useAppStore(
@@ -69,7 +70,11 @@ export function Sound({ route }) {
               onPress={() =>
                 stores.settings.setState({ isStrobeEnabled: !isStrobeEnabled })
               }
-              style={styles.strobeButton}
+              // An opaque fill keeps the off switch readable during a flash.
+              style={[
+                styles.strobeButton,
+                { backgroundColor: gradients[name].accent },
+              ]}
             />
           )}
           <Button
