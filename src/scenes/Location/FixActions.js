@@ -1,16 +1,24 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, useSnackbar } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
 import { formatZonedTime } from "~/i18n/formatTime";
 import { createMapLink } from "~/location/mapLink";
+import { spacing } from "~/theme";
+
+// Below this window height the buttons share a row, which leaves room for the map.
+const MIN_STACKED_HEIGHT = 720;
 
 export function FixActions({ fix }) {
   const { t, i18n } = useTranslation("location");
   const { services, stores, locator } = useRuntime();
   const { showSnackbar } = useSnackbar();
   const isLocating = useAppStore("device", (state) => state.isLocating);
+  const { height, fontScale } = useWindowDimensions();
+  const isRow = height < MIN_STACKED_HEIGHT && fontScale <= 1;
+  const buttonStyle = isRow && styles.rowButton;
 
   function shareLocation() {
     return services.sharing.shareText(
@@ -30,10 +38,12 @@ export function FixActions({ fix }) {
   }
 
   return (
-    <>
+    <View style={[styles.buttons, isRow && styles.row]}>
       <Button
         icon="share-variant-outline"
-        label={t("share.action")}
+        label={t(isRow ? "common:share" : "share.action")}
+        aria-label={t("share.action")}
+        style={buttonStyle}
         onPress={shareLocation}
       />
       <Button
@@ -42,7 +52,14 @@ export function FixActions({ fix }) {
         label={t(isLocating ? "refreshing" : "refresh")}
         isLoading={isLocating}
         onPress={refreshLocation}
+        style={buttonStyle}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.md },
+  row: { flexDirection: "row" },
+  rowButton: { flex: 1 },
+});

@@ -53,7 +53,13 @@ export function Location() {
           {t("attribution")}
         </Text>
       </View>
-      <View style={[styles.panel, surfaceStyle]}>
+      <View
+        style={[
+          styles.panel,
+          surfaceStyle,
+          { borderColor: colors.cardOutline },
+        ]}
+      >
         <FixNotice fix={fix} nowMs={nowMs} />
         <FixDetails fix={fix} nowMs={nowMs} />
       </View>
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: 0,
     gap: spacing.md,
+    borderTopWidth: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
