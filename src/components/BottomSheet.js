@@ -32,6 +32,7 @@ export function BottomSheet({
           !isScrollable && styles.fill,
           {
             backgroundColor: colors.background,
+            borderColor: colors.cardOutline,
             marginTop: insets.top + spacing.sm,
             paddingBottom: insets.bottom,
           },
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
   overlay: { justifyContent: "flex-end" },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

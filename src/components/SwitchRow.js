@@ -52,7 +52,7 @@ function SwitchIndicator({ isOn }) {
         style={[
           styles.thumb,
           {
-            backgroundColor: isOn ? colors.onPrimary : colors.onColor,
+            backgroundColor: isOn ? colors.onPrimary : colors.surface,
             transform: [{ translateX: offset }],
           },
         ]}

@@ -3,8 +3,6 @@ const SHARED_COLORS = {
   sosRing: "rgba(201, 42, 42, 0.2)",
   sosGlow: "rgba(224, 49, 49, 0.35)",
   siren: "#14469c",
-  strobeRed: "#e03131",
-  strobeBlue: "#1c5fd1",
   viewfinder: "#000000",
   onColor: "#ffffff",
   onColorTrack: "rgba(255, 255, 255, 0.28)",
