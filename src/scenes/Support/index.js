@@ -50,18 +50,9 @@ export function Support() {
       testID="support-screen"
       title={t("support.title")}
       footer={
-        <>
-          {outcome && (
-            <Banner {...OUTCOME_BANNERS[outcome]} message={outcomeMessage} />
-          )}
-          <Button
-            variant="text"
-            label={t("support.restore")}
-            isLoading={pendingId === RESTORE_ID}
-            isDisabled={pendingId !== null}
-            onPress={restorePurchases}
-          />
-        </>
+        outcome && (
+          <Banner {...OUTCOME_BANNERS[outcome]} message={outcomeMessage} />
+        )
       }
     >
       <EmptyState
@@ -85,6 +76,13 @@ export function Support() {
           />
         ))}
       </Card>
+      <Button
+        variant="text"
+        label={t("support.restore")}
+        isLoading={pendingId === RESTORE_ID}
+        isDisabled={pendingId !== null}
+        onPress={restorePurchases}
+      />
     </Screen>
   );
 }
