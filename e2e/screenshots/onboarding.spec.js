@@ -19,16 +19,6 @@ test("onboarding on Android", async ({ app, capture, page, t }) => {
   await getButton("onboarding:welcome.start").click();
   await capture("onboarding-permissions");
 
-  await app.setStoreState("device", {
-    permissions: {
-      location: "denied",
-      sendSms: "blocked",
-      notifications: "granted",
-      camera: "blocked",
-    },
-  });
-  await capture("onboarding-permissions-refused");
-
   await getButton("common:continue").click();
   await getField("onboarding:contact.userName").fill("Alex");
   await capture("onboarding-contact");
@@ -51,6 +41,14 @@ test("onboarding on Android", async ({ app, capture, page, t }) => {
 
   await app.setStoreState("contacts", { contacts: [] });
   await capture("onboarding-test-no-contacts");
+});
+
+test("onboarding with refused permissions", async ({ app, capture }) => {
+  await app.open({
+    settings: { onboardingStep: "permissions" },
+    permissions: { location: "denied", sendSms: "blocked", camera: "blocked" },
+  });
+  await capture("onboarding-permissions-refused");
 });
 
 test("onboarding on iPhone", async ({ app, capture, page, t }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { REMINDER_LEAD_MS } from "~/checkIn/selectors";
-import { Banner, Card, ListRow, Section, Text } from "~/components";
+import { Card, ListRow, Section, Text } from "~/components";
 import { formatDueTime } from "~/containers/CheckInBanner/formatTimer";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
@@ -37,24 +37,11 @@ export function CheckInPlan({ checkIn, deadlineMs, nowMs }) {
     ...contact,
     channels: listUsableChannels(contact, { device, account }),
   }));
-  const isAutomatic = services.background.isAvailable;
-  const alertName = isAutomatic ? "automatic" : "manual";
-  const isReminderOnly = isAutomatic
-    ? recipients.every(({ channels }) => channels.length === 0)
-    : ["noAddress", "signedOut"].includes(mail.name);
+  const alertName = services.background.isAvailable ? "automatic" : "manual";
   const canRemind = device.permissions.notifications === "granted";
 
   return (
     <Section title={t("plan.title")}>
-      {isReminderOnly && (
-        <Banner
-          tone="warning"
-          title={t("plan.reminderOnly.title")}
-          message={t("plan.reminderOnly.message", {
-            context: isAutomatic ? "unreachable" : undefined,
-          })}
-        />
-      )}
       <Card>
         <ListRow
           icon={canRemind ? "bell-outline" : "bell-off-outline"}

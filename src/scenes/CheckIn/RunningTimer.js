@@ -13,6 +13,7 @@ import { spacing } from "~/theme";
 
 import { CheckInPlan } from "./CheckInPlan";
 import { CheckInProblems } from "./CheckInProblems";
+import { ReminderOnlyBanner } from "./ReminderOnlyBanner";
 import { TimerRing } from "./TimerRing";
 
 const EXTENSIONS_MS = [15 * MINUTE_MS, 60 * MINUTE_MS];
@@ -54,6 +55,7 @@ export function RunningTimer({ checkIn, notice, nowMs, onComplete }) {
       }
     >
       {notice}
+      <ReminderOnlyBanner />
       <TimerRing checkIn={checkIn} nowMs={nowMs} />
       <Text role="heading" variant="subtitle" align="center">
         {t("deadline", { time: formatTime(deadlineMs) })}

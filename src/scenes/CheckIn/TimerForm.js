@@ -18,6 +18,7 @@ import { useRuntime } from "~/hooks/useRuntime";
 import { CheckInPlan } from "./CheckInPlan";
 import { CheckInProblems } from "./CheckInProblems";
 import { DurationPicker } from "./DurationPicker";
+import { ReminderOnlyBanner } from "./ReminderOnlyBanner";
 
 const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
 const MAX_NOTE_LENGTH = 300;
@@ -64,6 +65,7 @@ export function TimerForm({ notice, nowMs }) {
       }
     >
       {notice}
+      <ReminderOnlyBanner />
       <Text tone="muted">{t("intro")}</Text>
       <DurationPicker
         durationMs={durationMs}

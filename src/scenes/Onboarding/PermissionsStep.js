@@ -51,6 +51,13 @@ export function PermissionsStep({ steps }) {
         />
       }
     >
+      {!services.sms.canSendDirectly && (
+        <Banner
+          icon="message-text-outline"
+          title={t("permissions.composer.title")}
+          message={t("permissions.composer.message")}
+        />
+      )}
       <Section footnote={hasRefusal ? t("permissions.refused") : null}>
         <Card>
           {names.map((name) => (
@@ -73,13 +80,6 @@ export function PermissionsStep({ steps }) {
         </Card>
       </Section>
       <RestrictedSettingsHint permissionName="sendSms" />
-      {!services.sms.canSendDirectly && (
-        <Banner
-          icon="message-text-outline"
-          title={t("permissions.composer.title")}
-          message={t("permissions.composer.message")}
-        />
-      )}
     </StepScreen>
   );
 }
