@@ -1,4 +1,8 @@
-import { DELIVERY_LIFETIME_MS, isPending } from "~/delivery/delivery";
+import {
+  DELIVERY_LIFETIME_MS,
+  hasOpenOutcome,
+  isPending,
+} from "~/delivery/delivery";
 
 import { countAlertedContacts, selectAlerts } from "./selectors";
 
@@ -13,7 +17,7 @@ const estimateBytes = ({ content, deliveries }) =>
   deliveries.length * DELIVERY_BYTES;
 
 const isRemovable = (alert) =>
-  alert.endedAt !== null && !alert.deliveries.some(isPending);
+  alert.endedAt !== null && !alert.deliveries.some(hasOpenOutcome);
 
 /** Ends the alerts that have run their course, and bounds the history. */
 export function createAlertCleanup({ stores, outbox }) {
@@ -52,7 +56,7 @@ export function createAlertCleanup({ stores, outbox }) {
         .map((alert) => endIfDone(alert, nowMs));
     },
 
-    /** Removes every alert that has ended and has nothing left to send. */
+    /** Removes every alert that has ended and has nothing left to send or cancel. */
     clearHistory() {
       listAlerts()
         .filter(isRemovable)

@@ -28,7 +28,7 @@ export function createCountdown({
   services,
   stores,
   outbox,
-  locator,
+  prepareAlert,
   startSending,
 }) {
   let lastTickKey = null;
@@ -60,7 +60,7 @@ export function createCountdown({
         alert.id,
         planCountdown({ dueAtMs: alert.countdownEndsAtMs, nowMs }),
       );
-      locator.refreshLocation();
+      prepareAlert();
     } else if (remainingMs > alert.countdownDurationMs) {
       // The clock was set back, which must not lengthen the countdown.
       const countdownEndsAtMs = nowMs + alert.countdownDurationMs;

@@ -146,3 +146,21 @@ describe("found more than 2 min overdue", () => {
     ]);
   });
 });
+
+it("asks for a fix again when the process dies during the countdown", async () => {
+  const app = await startScenario({ isGpsHung: true });
+  app.engine.startAlert({ trigger: "button" });
+  await advanceTime(1000);
+  app.kill();
+  app.phone.setState({ isGpsHung: false });
+  await advanceTime(10_000);
+  expect(listSentTexts(app)).toEqual([expect.stringContaining("45.76404")]);
+});
+
+it("asks for no fix for an overdue countdown when location is turned off", async () => {
+  const app = await startScenario({ settings: { includeLocation: false } });
+  app.engine.startAlert({ trigger: "button" });
+  jest.setSystemTime(START_TIME_MS + 10 * MINUTE_MS);
+  await advanceTime(MINUTE_MS);
+  expect(app.phone.getState().fixRequestCount).toBe(0);
+});

@@ -42,7 +42,10 @@ export function createEngine(dependencies) {
   const { cleanUpAlerts, clearHistory } = createAlertCleanup(dependencies);
   let preparedAtMs = -Infinity;
 
-  const getActiveAlert = () => selectActiveAlert(stores.outbox.getState());
+  function getCountingAlert() {
+    const alert = selectActiveAlert(stores.outbox.getState());
+    return alert && isCountingDown(alert) ? alert : null;
+  }
 
   function endAlert(alert, endReason, deliveries) {
     outbox.updateEntry(alert.id, {
@@ -62,7 +65,7 @@ export function createEngine(dependencies) {
   function addAlert({ trigger, contactIds = null, note = "", dueAtMs }) {
     const nowMs = Date.now();
     const settings = stores.settings.getState();
-    const activeAlert = getActiveAlert();
+    const countingAlert = getCountingAlert();
     const hasRealAlert = selectAlerts(stores.outbox.getState()).some(
       (alert) => alert.endedAt === null && !alert.testMode,
     );
@@ -76,9 +79,9 @@ export function createEngine(dependencies) {
     )
       return "noContacts";
 
-    if (activeAlert && isCountingDown(activeAlert)) {
-      if (testMode || !activeAlert.testMode) return "ignored";
-      endAlert(activeAlert, "replaced", []);
+    if (countingAlert) {
+      if (testMode || !countingAlert.testMode) return "ignored";
+      endAlert(countingAlert, "replaced", []);
     }
     if (nowMs - preparedAtMs > MAX_TOUCH_AGE_MS || nowMs < preparedAtMs)
       prepareAlert();
@@ -129,8 +132,8 @@ export function createEngine(dependencies) {
 
   /** Cancels the countdown; with `alertId`, only that alert's. Does nothing once sending has started. */
   function cancelAlert(alertId) {
-    const alert = getActiveAlert();
-    if (alert && isCountingDown(alert) && (alertId ?? alert.id) === alert.id)
+    const alert = getCountingAlert();
+    if (alert && (alertId ?? alert.id) === alert.id)
       endAlert(alert, "cancelled", []);
   }
 
@@ -147,16 +150,20 @@ export function createEngine(dependencies) {
       outbox.updateEntry(entryId, { endedAt: null, endReason: null });
   }
 
-  /** Ends the active alert with the deliveries that `getDeliveries(alert)` returns. */
+  /**
+   * Ends every open alert with the deliveries that `getDeliveries(alert)` returns. There are
+   * two if the newer one has no recipients, or the process died while it replaced the other.
+   */
   function withdrawAlert(endReason, getDeliveries) {
     cancelAlert();
-    const alert = getActiveAlert();
-    if (alert) endAlert(alert, endReason, getDeliveries(alert));
+    selectAlerts(stores.outbox.getState())
+      .filter((alert) => alert.endedAt === null)
+      .forEach((alert) => endAlert(alert, endReason, getDeliveries(alert)));
   }
 
   return {
     tasks: [
-      createCountdown({ ...dependencies, startSending }),
+      createCountdown({ ...dependencies, prepareAlert, startSending }),
       sendUpdates,
       cleanUpAlerts,
       createTestModeExpiry(stores.settings),
@@ -168,10 +175,15 @@ export function createEngine(dependencies) {
     clearHistory,
     ...locationUpdateCommands,
 
+    /** At launch, repeats the location request of a countdown whose process died. */
+    resumeCountdown() {
+      if (getCountingAlert() && preparedAtMs === -Infinity) prepareAlert();
+    },
+
     /** Skips the rest of the countdown and the location wait. */
     sendNow() {
-      const alert = getActiveAlert();
-      if (alert && isCountingDown(alert)) startSending(alert, Date.now());
+      const alert = getCountingAlert();
+      if (alert) startSending(alert, Date.now());
     },
 
     /** Ends the alert without a message, and cancels what has not gone, on the server too. */

@@ -171,3 +171,14 @@ describe("history", () => {
     expect(listAlerts(app).map(getAlertState)).toEqual(["sending"]);
   });
 });
+
+it("stops an earlier alert that a newer one without recipients did not replace", async () => {
+  const app = await startAlertScenario({ hasSignal: false });
+  app.engine.startAlert({ trigger: "button" });
+  app.stores.contacts.setState({ contacts: [] });
+  await advanceTime(5000);
+  app.engine.stopAlert();
+  app.phone.setState({ hasSignal: true });
+  await advanceTime(0);
+  expect(listSentTexts(app)).toEqual([]);
+});

@@ -35,12 +35,26 @@ export function startUpdates(content, nowMs) {
   };
 }
 
-function hasMoved(lastFix, fix) {
-  return (
-    fix.takenAt > lastFix.takenAt &&
-    getDistance(lastFix, fix) > Math.max(MIN_DISTANCE_M, fix.accuracyM ?? 0)
-  );
+/** Returns `updates` with its times moved back by `offsetMs`. */
+function rewindUpdates(updates, offsetMs) {
+  return {
+    ...updates,
+    endsAtMs: updates.endsAtMs - offsetMs,
+    lastQueuedAtMs: updates.lastQueuedAtMs - offsetMs,
+    nextFixAtMs: updates.nextFixAtMs - offsetMs,
+  };
 }
+
+const hasMoved = (lastFix, fix) =>
+  getDistance(lastFix, fix) > Math.max(MIN_DISTANCE_M, fix.accuracyM ?? 0);
+
+/** Returns the first deliveries whose recipients have, or will have, the alert. */
+const listUpdateRecipients = (alert, { usesComposer }) =>
+  listFirstDeliveries(alert).filter(
+    (first) =>
+      Boolean(first.usesComposer) === usesComposer &&
+      (isPending(first) || hasLeftPhone(first)),
+  );
 
 /** Keeps the contacts of the active alert informed of the user's position. */
 export function createLocationUpdates({
@@ -55,21 +69,17 @@ export function createLocationUpdates({
       (alert) => alert.endedAt === null && alert.updates,
     );
 
-  /** Returns the alert's deliveries with one new update per chosen destination, replacing the older one. */
-  function replaceUpdates(alert, isChosen, nowMs) {
+  /** Returns the alert's deliveries with one new update per recipient, replacing the older one. */
+  function replaceUpdates(alert, recipients, nowMs) {
     const status = captureStatus(stores, nowMs);
-    const updates = listFirstDeliveries(alert)
-      .filter(
-        (first) => isChosen(first) && (isPending(first) || hasLeftPhone(first)),
-      )
-      .map((first) =>
-        createFollowUp(first, {
-          id: services.device.createUuid(),
-          nowMs,
-          kind: "location",
-          ...status,
-        }),
-      );
+    const updates = recipients.map((first) =>
+      createFollowUp(first, {
+        id: services.device.createUuid(),
+        nowMs,
+        kind: "location",
+        ...status,
+      }),
+    );
     const isReplaced = (delivery) =>
       delivery.kind === "location" &&
       updates.some((update) => hasSameDestination(update, delivery));
@@ -85,7 +95,7 @@ export function createLocationUpdates({
     ];
   }
 
-  function queueUpdate(alert, fix, nowMs) {
+  function queueUpdate(alert, recipients, fix, nowMs) {
     const previous = alert.deliveries.filter(({ kind }) => kind === "location");
     // An update that replaces an unsent one is still one update for the contacts.
     const increment =
@@ -94,7 +104,7 @@ export function createLocationUpdates({
         : 1;
     const { count, totalCount } = alert.updates;
     outbox.updateEntry(alert.id, {
-      deliveries: replaceUpdates(alert, (first) => !first.usesComposer, nowMs),
+      deliveries: replaceUpdates(alert, recipients, nowMs),
       updates: {
         ...alert.updates,
         count: count + increment,
@@ -123,18 +133,26 @@ export function createLocationUpdates({
       return;
 
     const { fix } = stores.location.getState();
+    const recipients = listUpdateRecipients(alert, { usesComposer: false });
     const hasNews =
-      isFreshFix(fix, nowMs) && (lastFix === null || hasMoved(lastFix, fix));
+      recipients.length > 0 &&
+      isFreshFix(fix, nowMs) &&
+      (lastFix === null || hasMoved(lastFix, fix));
     const nextUpdateAtMs =
       lastFix === null ? nowMs : lastQueuedAtMs + UPDATE_INTERVAL_MS;
-    if (nextFixAtMs <= nowMs) {
+    const clockSetbackMs = nextFixAtMs - UPDATE_INTERVAL_MS - nowMs;
+    if (clockSetbackMs > 0) {
+      outbox.updateEntry(alert.id, {
+        updates: rewindUpdates(alert.updates, clockSetbackMs),
+      });
+    } else if (nextFixAtMs <= nowMs) {
       outbox.updateEntry(alert.id, {
         updates: { ...alert.updates, nextFixAtMs: nowMs + UPDATE_INTERVAL_MS },
       });
       deviceMonitor.refreshDeviceStatus();
       locator.refreshLocation();
     } else if (hasNews && nextUpdateAtMs <= nowMs) {
-      queueUpdate(alert, fix, nowMs);
+      queueUpdate(alert, recipients, fix, nowMs);
     }
     return {
       isBusy: true,
@@ -169,7 +187,11 @@ export function createLocationUpdates({
       const nowMs = Date.now();
       if (!alert || !captureStatus(stores, nowMs).fix) return false;
       outbox.updateEntry(alert.id, {
-        deliveries: replaceUpdates(alert, (first) => first.usesComposer, nowMs),
+        deliveries: replaceUpdates(
+          alert,
+          listUpdateRecipients(alert, { usesComposer: true }),
+          nowMs,
+        ),
       });
       return true;
     },

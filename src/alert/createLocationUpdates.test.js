@@ -171,3 +171,12 @@ describe("on iOS", () => {
     ]);
   });
 });
+
+it("sends the position after a retry, although it changed while the alert had failed", async () => {
+  const app = await startAlertScenario({ nextSmsOutcomes: ["rejected"] });
+  await replay(app, Array(5).fill(offsetNorth(0.01)));
+  const { id, deliveries } = getLatestAlert(app);
+  app.engine.retryDelivery(id, deliveries[0].id);
+  await advanceTime(0);
+  expect(listUpdates(app)).toEqual([expect.stringContaining("45.77404")]);
+});

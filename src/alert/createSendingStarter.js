@@ -30,14 +30,10 @@ export function createSendingStarter({
     }
   }
 
-  function cancelPendingAllClears() {
-    const matches = outbox.findDeliveries(
+  const findPendingAllClears = () =>
+    outbox.findDeliveries(
       (delivery) => delivery.kind === "allClear" && isPending(delivery),
     );
-    matches.forEach(({ entry, delivery }) =>
-      outbox.updateDelivery(entry.id, delivery.id, cancelDelivery),
-    );
-  }
 
   return function startSending(alert, nowMs) {
     const sendingAt = new Date(nowMs).toISOString();
@@ -51,10 +47,14 @@ export function createSendingStarter({
     const earlierAlerts = selectAlerts(stores.outbox.getState()).filter(
       (other) => other.id !== alert.id && (other.testMode || !alert.testMode),
     );
-    // Whoever got the alert that this one replaces is owed this one's all-clear.
-    const alertedBefore = earlierAlerts
-      .filter((other) => other.endedAt === null && !other.testMode)
-      .flatMap(listAllClearRecipients);
+    const unsentAllClears = alert.testMode ? [] : findPendingAllClears();
+    // Whoever got an earlier alert, and no all-clear yet, is owed this one's all-clear.
+    const alertedBefore = [
+      ...earlierAlerts
+        .filter((other) => other.endedAt === null && !other.testMode)
+        .flatMap(listAllClearRecipients),
+      ...unsentAllClears.map(({ delivery }) => delivery),
+    ];
     const deliveries = planDeliveries({
       alert: { ...alert, content },
       contacts: listRecipients(stores.contacts.getState().contacts, alert),
@@ -80,6 +80,8 @@ export function createSendingStarter({
     });
     if (deliveries.length === 0) return;
     replaceEarlierAlerts(earlierAlerts, sendingAt);
-    if (!alert.testMode) cancelPendingAllClears();
+    unsentAllClears.forEach(({ entry, delivery }) =>
+      outbox.updateDelivery(entry.id, delivery.id, cancelDelivery),
+    );
   };
 }

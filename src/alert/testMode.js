@@ -8,6 +8,10 @@ export function isTestModeOn({ testModeUntilMs }, nowMs) {
 export function createTestModeExpiry(settingsStore) {
   return function expireTestMode(nowMs) {
     const settings = settingsStore.getState();
+    const latestEndMs = nowMs + TEST_MODE_DURATION_MS;
+    // The clock was set back, which must not prolong test mode.
+    if (settings.testModeUntilMs > latestEndMs)
+      settingsStore.setState({ testModeUntilMs: latestEndMs });
     if (isTestModeOn(settings, nowMs))
       return { timerMs: settings.testModeUntilMs };
     if (settings.testModeUntilMs !== null)

@@ -7,8 +7,8 @@ import {
   createDelivery,
   DELIVERY_LIFETIME_MS,
   hasLeftPhone,
+  hasOpenOutcome,
   hasSameDestination,
-  isPending,
 } from "~/delivery/delivery";
 import { replaceWithAllClear } from "~/delivery/followUps";
 
@@ -125,9 +125,7 @@ export function createCheckIn({ services, stores, i18n, outbox, engine }) {
       alerts.some((alert) => alert.endReason === endReason);
     const isCountdownCancelled =
       alerts[0]?.trigger === "checkIn" && alerts[0].endReason === "cancelled";
-    const hasOpenWork = checkIn.deliveries.some(
-      (delivery) => isPending(delivery) || delivery.isCancelRequested,
-    );
+    const hasOpenWork = checkIn.deliveries.some(hasOpenOutcome);
     const isPastRetention =
       !isRunning(checkIn) &&
       nowMs > checkIn.deadlineMs + 2 * DELIVERY_LIFETIME_MS;
@@ -206,11 +204,13 @@ export function createCheckIn({ services, stores, i18n, outbox, engine }) {
         outbox.updateEntry(checkIn.id, planDeadline(checkIn, deadlineMs));
     },
 
-    /** The user checks in: ends the newest timer, also a missed one whose email the server still holds. */
+    /** The user checks in: ends the newest timer, also a missed one, with its countdown and its email. */
     completeCheckIn() {
       const [checkIn] = selectCheckIns(stores.outbox.getState());
-      if (checkIn?.endedAt === null)
-        endCheckIn(checkIn, { sendsAllClear: true });
+      if (checkIn?.endedAt !== null) return;
+      const [alert] = listResultingAlerts(checkIn);
+      if (alert?.trigger === "checkIn") engine.cancelAlert(alert.id);
+      endCheckIn(checkIn, { sendsAllClear: true });
     },
   };
 }

@@ -194,3 +194,11 @@ describe("the scheduled email", () => {
     );
   });
 });
+
+it("cancels the countdown when the user checks in just after the deadline", async () => {
+  const app = await startTimer();
+  await advanceTime(30 * MINUTE_MS + 1000);
+  app.checkIn.completeCheckIn();
+  await advanceTime(MINUTE_MS);
+  expect(listSentTexts(app)).toEqual([]);
+});

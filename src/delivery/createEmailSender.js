@@ -36,9 +36,15 @@ export function createEmailSender({
   flush,
   composer,
   deviceMonitor,
+  requestPass,
 }) {
-  // By delivery id, the time at which an alarm resumes the request if the process dies.
+  // `{ kind, resumeAtMs }` by delivery id. If the process dies, an alarm resumes it at that time.
   const requestsInProgress = new Map();
+
+  // Parallel uploads would share a weak connection, and time out together.
+  const waitsForUpload = (delivery) =>
+    delivery.kind === "photo" &&
+    [...requestsInProgress.values()].some(({ kind }) => kind === "photo");
 
   async function postMail(entry, delivery, nowMs) {
     const mail = {
@@ -66,7 +72,7 @@ export function createEmailSender({
   }
 
   async function send(entry, delivery, nowMs) {
-    requestsInProgress.set(delivery.id, nowMs + getRetryDelayMs(1));
+    requestsInProgress.set(delivery.id, { kind: delivery.kind, resumeAtMs: 0 });
     outbox.updateDelivery(entry.id, delivery.id, { state: "sending" });
     await flush();
     const current = outbox.getDelivery(entry.id, delivery.id);
@@ -78,17 +84,18 @@ export function createEmailSender({
     outbox.updateDelivery(entry.id, delivery.id, (latest) =>
       finishAttempt(latest, changes),
     );
+    // A photo that was deleted during its upload changes no state.
+    requestPass();
   }
 
   function advanceDelivery({ entry, delivery }, nowMs) {
     const update = (changes) =>
       outbox.updateDelivery(entry.id, delivery.id, changes);
-    if (requestsInProgress.has(delivery.id)) {
-      const resumeAtMs = requestsInProgress.get(delivery.id);
-      return {
-        isBusy: true,
-        deadlineMs: resumeAtMs > nowMs ? resumeAtMs : undefined,
-      };
+    const request = requestsInProgress.get(delivery.id);
+    if (request) {
+      if (request.resumeAtMs <= nowMs)
+        request.resumeAtMs = nowMs + getRetryDelayMs(1);
+      return { isBusy: true, deadlineMs: request.resumeAtMs };
     }
     if (delivery.state === "sending") {
       update(
@@ -103,7 +110,10 @@ export function createEmailSender({
       return { needsInternet: true };
     } else if (delivery.nextAttemptAtMs > nowMs) {
       return { deadlineMs: delivery.nextAttemptAtMs };
-    } else if (getSendStatus(entry, delivery) === "ready") {
+    } else if (
+      getSendStatus(entry, delivery) === "ready" &&
+      !waitsForUpload(delivery)
+    ) {
       send(entry, delivery, nowMs);
     }
   }

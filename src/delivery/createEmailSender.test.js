@@ -179,3 +179,29 @@ describe("after the 202", () => {
     expect(listSentSubjects(app)).toEqual([]);
   });
 });
+
+describe("a cancellation that has not reached the server", () => {
+  async function stopDuringOutage() {
+    const app = await startEmailAlert({ apiSwitches: { isMailHeld: true } });
+    app.phone.api.setSwitches({ mode: "unavailable" });
+    app.engine.stopAlert();
+    await advanceTime(0);
+    return app;
+  }
+
+  it("survives clearing the history", async () => {
+    const app = await stopDuringOutage();
+    app.engine.clearHistory();
+    app.phone.api.setSwitches({ mode: "normal" });
+    await advanceTime(MINUTE_MS);
+    app.phone.api.releaseMails();
+    expect(listSentSubjects(app)).toEqual([]);
+  });
+
+  it("stops waking the phone after 24 h", async () => {
+    const app = await stopDuringOutage();
+    jest.setSystemTime(Date.now() + 24 * HOUR_MS);
+    await advanceTime(MINUTE_MS);
+    expect(app.phone.getState().wakeUp.atMs).toBeNull();
+  });
+});

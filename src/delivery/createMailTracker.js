@@ -108,6 +108,21 @@ export function createMailTracker({
     return { isBusy: isCancelRequested };
   }
 
+  // By then the server has sent or failed the mail, so further requests would only drain the battery.
+  function dropExpiredCancellations(nowMs) {
+    outbox
+      .findDeliveries(
+        ({ isCancelRequested, state, expiresAtMs }) =>
+          isCancelRequested && state !== "sending" && expiresAtMs <= nowMs,
+      )
+      .forEach(({ entry, delivery }) =>
+        outbox.updateDelivery(entry.id, delivery.id, {
+          isCancelRequested: false,
+          isConfirmed: true,
+        }),
+      );
+  }
+
   const needsTracking = (delivery) =>
     isOpenOnServer(delivery) &&
     (delivery.isCancelRequested
@@ -124,6 +139,7 @@ export function createMailTracker({
     },
 
     trackMails(nowMs) {
+      dropExpiredCancellations(nowMs);
       if (!isSignedIn(stores.account.getState())) return;
       return outbox
         .findDeliveries(needsTracking)

@@ -2,8 +2,13 @@ import { createComposerSender } from "./createComposerSender";
 import { createEmailSender } from "./createEmailSender";
 import { createMailTracker } from "./createMailTracker";
 import { createSmsSender } from "./createSmsSender";
-import { DELIVERY_LIFETIME_MS, hasSameDestination } from "./delivery";
+import {
+  DELIVERY_LIFETIME_MS,
+  hasSameDestination,
+  isPending,
+} from "./delivery";
 import { getSendStatus } from "./followUps";
+import { MAX_RETRY_DELAY_MS } from "./retryPolicy";
 
 /**
  * The one queue for SMS, email, photo mail and follow-ups. It sends the deliveries
@@ -13,6 +18,21 @@ export function createQueue(dependencies) {
   const { services, outbox } = dependencies;
   const smsSender = createSmsSender(dependencies);
   const mailTracker = createMailTracker(dependencies);
+
+  /** Corrects the times that lie too far ahead because the clock was set back. */
+  function rewindDeliveries(nowMs) {
+    for (const { entry, delivery } of outbox.findDeliveries(isPending)) {
+      const { attemptedAtMs, reportDeadlineMs, nextAttemptAtMs } = delivery;
+      if (attemptedAtMs > nowMs) {
+        outbox.updateDelivery(entry.id, delivery.id, {
+          attemptedAtMs: nowMs,
+          reportDeadlineMs: nowMs + reportDeadlineMs - attemptedAtMs,
+        });
+      }
+      if (nextAttemptAtMs > nowMs + MAX_RETRY_DELAY_MS)
+        outbox.updateDelivery(entry.id, delivery.id, { nextAttemptAtMs: 0 });
+    }
+  }
 
   function dropStaleDeliveries(nowMs) {
     return outbox
@@ -67,6 +87,7 @@ export function createQueue(dependencies) {
   return {
     // Email starts before the composer opens, because iOS may then suspend the app.
     tasks: [
+      rewindDeliveries,
       dropStaleDeliveries,
       smsSender.sendDueMessages,
       createEmailSender(dependencies),

@@ -170,9 +170,10 @@ export function createSmsSender({
 
     sendDueMessages(nowMs) {
       const pending = findPending();
+      if (pending.length === 0) return;
       // After a restart, the stored reports decide what is still to be sent.
-      if (pending.length === 0 || pendingReadCount > 0)
-        return { isBusy: pending.length > 0 };
+      if (pendingReadCount > 0)
+        return { isBusy: true, deadlineMs: nowMs + REPORT_TIMEOUT_MS };
 
       const inProgress = pending.filter(
         ({ delivery }) => delivery.state === "sending",

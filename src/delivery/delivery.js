@@ -12,7 +12,7 @@
  * @property {"queued" | "sending" | "sent" | "failed" | "cancelled" | "unknown"} state
  * @property {DeliveryError | null} error Why it is queued or failed.
  * @property {number} attempts
- * @property {number} nextAttemptAtMs
+ * @property {number} nextAttemptAtMs 0 is due at once, whatever the clock says.
  * @property {number | null} expiresAtMs
  * @property {string} [sentAt]
  * @property {string} [deliveredAt] Set by an SMS delivery report.
@@ -40,7 +40,7 @@ export function createDelivery({ id, nowMs, ...fields }) {
     state: "queued",
     error: null,
     attempts: 0,
-    nextAttemptAtMs: nowMs,
+    nextAttemptAtMs: 0,
     expiresAtMs: nowMs + DELIVERY_LIFETIME_MS,
     ...fields,
   };
@@ -64,6 +64,10 @@ export const isFollowUp = (delivery) => FOLLOW_UP_KINDS.includes(delivery.kind);
 
 export const isPending = (delivery) =>
   delivery.state === "queued" || delivery.state === "sending";
+
+/** Tells whether the queue still has to send `delivery`, or to cancel it on the server. */
+export const hasOpenOutcome = (delivery) =>
+  isPending(delivery) || Boolean(delivery.isCancelRequested);
 
 export const isDirectSms = (delivery) =>
   delivery.channel === "sms" && !delivery.usesComposer;

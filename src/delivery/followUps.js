@@ -2,13 +2,10 @@ import {
   cancelDelivery,
   createFollowUp,
   hasLeftPhone,
+  hasOpenOutcome,
   hasSameDestination,
   isFollowUp,
-  isPending,
 } from "./delivery";
-
-const hasOpenOutcome = (delivery) =>
-  isPending(delivery) || Boolean(delivery.isCancelRequested);
 
 /**
  * Tells whether `delivery` may go: a follow-up is "waiting" while the outcome of the first

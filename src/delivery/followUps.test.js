@@ -103,3 +103,14 @@ it("sends no all-clear on Stop", async () => {
   await advanceTime(HOUR_MS);
   expect(listAllClearPhones(app)).toEqual([]);
 });
+
+it("still owes an all-clear that a newer alert dropped", async () => {
+  const app = await startAlertScenario();
+  app.phone.setState({ hasSignal: false });
+  await sendAllClear(app);
+  await raiseAlert(app);
+  await sendAllClear(app);
+  app.phone.setState({ hasSignal: true });
+  await advanceTime(0);
+  expect(listAllClearPhones(app)).toEqual(["+33639980001"]);
+});

@@ -1,6 +1,7 @@
 // Above this rate Android holds texts until the user confirms, which a locked phone cannot do.
 const BUDGET_PART_COUNT = 30;
-const BUDGET_PERIOD_MS = 60_000;
+// Android's 60 s, plus a margin for the write between recording a text and handing it over.
+const BUDGET_PERIOD_MS = 61_000;
 
 /** Drops the records that no longer count, including any from before the clock was set back. */
 export function listRecentUsage(usage, nowMs) {

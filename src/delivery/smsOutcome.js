@@ -1,4 +1,4 @@
-import { finishAttempt } from "./delivery";
+import { finishAttempt, isPending } from "./delivery";
 import { getRetryDelayMs, MAX_RETRY_COUNT } from "./retryPolicy";
 
 /** An attempt id names its delivery and chunk, so that a late report still finds them. */
@@ -21,8 +21,8 @@ function getAcceptedChanges(delivery, nowMs) {
     };
   }
   return {
-    state: delivery.state === "cancelled" ? "cancelled" : "queued",
-    error: null,
+    // A late report must not restart a full text that has failed or was cancelled.
+    ...(isPending(delivery) && { state: "queued", error: null }),
     chunkIndex: nextChunkIndex,
     unknownCount: 0,
     nextAttemptAtMs: nowMs,

@@ -9,22 +9,37 @@ const FIX_TIMEOUT_MS = 30_000;
 
 export function createLocator({ services, stores, api, deviceMonitor }) {
   let pendingRequestCount = 0;
+  // Incremented to discard the results of the requests in progress.
+  let generation = 0;
 
-  function storeFix(fix) {
-    stores.location.setState({
-      fix: { ...fix, countryCode: countryFromFix(fix) },
-    });
+  const createFixChanges = (fix) => ({
+    fix: { ...fix, countryCode: countryFromFix(fix) },
+  });
+
+  /** Applies the changes to the location store that `request` resolves to, if any. */
+  async function storeResult(request) {
+    const initialGeneration = generation;
+    const changes = await request();
+    if (changes && generation === initialGeneration)
+      stores.location.setState(changes);
   }
 
   async function readLastKnownFix() {
     const fix = await services.location.getLastKnownFix();
     const storedFix = stores.location.getState().fix;
-    if (fix && (!storedFix || fix.takenAt > storedFix.takenAt)) storeFix(fix);
+    if (fix && (!storedFix || fix.takenAt > storedFix.takenAt))
+      return createFixChanges(fix);
   }
 
   async function requestNewFix() {
     const fix = await services.location.requestFix(FIX_TIMEOUT_MS);
-    if (fix) storeFix(fix);
+    if (!fix) return;
+    // GPS time is ahead of a phone whose clock was set by hand.
+    const takenAtMs = Math.min(Date.parse(fix.takenAt), Date.now());
+    return createFixChanges({
+      ...fix,
+      takenAt: new Date(takenAtMs).toISOString(),
+    });
   }
 
   async function requestIpFix() {
@@ -32,9 +47,7 @@ export function createLocator({ services, stores, api, deviceMonitor }) {
     try {
       const ipLocation = await api.getIpLocation();
       const takenAt = new Date().toISOString();
-      stores.location.setState({
-        ipFix: { ...ipLocation, source: "ip", takenAt },
-      });
+      return { ipFix: { ...ipLocation, source: "ip", takenAt } };
     } catch {
       // Expected offline and for an unknown address; the other location sources still apply.
     }
@@ -49,11 +62,11 @@ export function createLocator({ services, stores, api, deviceMonitor }) {
     /** Updates the location store. Never prompts or rejects, and does not wait for the IP lookup. */
     async refreshLocation() {
       countPendingRequests(1);
-      requestIpFix();
+      storeResult(requestIpFix);
       // The network country decides whether a cached fix is usable, so it is read with the fix.
       const requests = [
-        readLastKnownFix(),
-        requestNewFix(),
+        storeResult(readLastKnownFix),
+        storeResult(requestNewFix),
         deviceMonitor.refreshTelephony(),
       ];
       await waitAtMost(
@@ -61,6 +74,10 @@ export function createLocator({ services, stores, api, deviceMonitor }) {
         FIX_TIMEOUT_MS,
       );
       countPendingRequests(-1);
+    },
+
+    discardPendingRequests() {
+      generation += 1;
     },
   };
 }

@@ -12,12 +12,15 @@ function contradictsNetwork(fix, { networkCountryCode }) {
   );
 }
 
-/** Tells whether `fix` comes from the device and is at most 10 minutes old. */
+/**
+ * Tells whether `fix` comes from the device and is at most 10 minutes old.
+ * One dated far in the future predates a change of the clock, so its age is unknown.
+ */
 export function isFreshFix(fix, nowMs) {
   return (
     Boolean(fix) &&
     fix.source !== "ip" &&
-    getAgeMs(fix, nowMs) <= FRESH_FIX_MAX_AGE_MS
+    Math.abs(getAgeMs(fix, nowMs)) <= FRESH_FIX_MAX_AGE_MS
   );
 }
 

@@ -76,7 +76,9 @@ export function createPhotoMail({ services, stores, i18n, outbox, queue }) {
     },
 
     deletePhoto(id) {
-      removeFile(outbox.getEntry(id));
+      const photoMail = outbox.getEntry(id);
+      if (!photoMail) return;
+      removeFile(photoMail);
       outbox.removeEntry(id);
     },
   };

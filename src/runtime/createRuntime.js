@@ -141,6 +141,7 @@ export function createRuntime(services) {
     queue.handleConnectivityReturn();
     await resumePendingTasks();
     storeHomeRegion();
+    engine.resumeCountdown();
     triggerSync = createTriggerSync(core);
     unsubscribers = subscribeToChanges();
     scheduler.start({
@@ -194,7 +195,8 @@ export function createRuntime(services) {
         account.signOut(),
         services.remoteSiren.dismissIncomingAlert(),
       ]);
-      persistence.erase();
+      core.locator.discardPendingRequests();
+      await persistence.erase();
       storeHomeRegion();
       await persistence.flush();
     },

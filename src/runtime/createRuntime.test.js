@@ -81,3 +81,18 @@ it("keeps a background command pending until the queued text has gone", async ()
   await advanceTime(0);
   expect(onIdle).toHaveBeenCalled();
 });
+
+it("arms the alarm again after a failure to arm it", async () => {
+  const app = await startScenario();
+  await advanceTime(0);
+  const logError = jest.spyOn(console, "error").mockImplementation(() => {});
+  jest
+    .spyOn(app.services.background, "scheduleWakeUp")
+    .mockRejectedValueOnce(new Error("The alarm service is unavailable."));
+  app.checkIn.startCheckIn({ durationMs: 30 * 60_000 });
+  await advanceTime(60_000);
+  logError.mockRestore();
+  expect(app.phone.getState().wakeUp.atMs).toBe(
+    Date.parse("2027-01-10T21:17:00Z"),
+  );
+});

@@ -40,7 +40,10 @@ export function createScheduler({ background, flush }) {
     if (armedWakeUp?.atMs === atMs && armedWakeUp.whenOnline === whenOnline)
       return;
     armedWakeUp = { atMs, whenOnline };
-    background.scheduleWakeUp(armedWakeUp).catch(logError);
+    background.scheduleWakeUp(armedWakeUp).catch((error) => {
+      logError(error);
+      armedWakeUp = null;
+    });
   }
 
   function runPass() {

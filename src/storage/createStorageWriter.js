@@ -67,6 +67,12 @@ export function createStorageWriter({ storage, onFailureChange }) {
       return quarantineKey;
     },
 
+    /** Removes `keys` without keeping any value aside. */
+    removeKeys(keys) {
+      quarantineKeys.clear();
+      keys.forEach((key) => write(key, undefined));
+    },
+
     /** Resolves to true once every change is stored, or to false after a failure or timeout. */
     async flush() {
       if (currentWrite) await waitAtMost(currentWrite, FLUSH_TIMEOUT_MS);

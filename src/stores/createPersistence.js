@@ -79,14 +79,12 @@ export function createPersistence({ storage, stores }) {
     flush: writer.flush,
     dispose: writer.dispose,
 
-    /** Resets every persisted store and deletes the values that were kept aside. */
-    erase() {
+    /** Resets every persisted store and deletes every stored value, also one that failed to load. */
+    async erase() {
+      writer.removeKeys(await storage.getKeys());
       for (const name of [...STORE_NAMES, "outbox"]) {
         stores[name].setState(stores[name].getInitialState(), true);
       }
-      stores.storageStatus
-        .getState()
-        .unreadableKeys.forEach((key) => writer.write(key, undefined));
       stores.storageStatus.setState({ unreadableKeys: [] });
     },
   };

@@ -71,3 +71,17 @@ it("erases contacts, history, location and unreadable values", async () => {
   await advanceTime(0);
   expect(listStoredValues(app).join()).not.toMatch(/Camille|45\.76/);
 });
+
+it("erases a value that failed to load", async () => {
+  const app = await startScenario({ storageKeysWithReadFailure: ["contacts"] });
+  await app.eraseAllData();
+  expect(listStoredValues(app).join()).not.toContain("Camille");
+});
+
+it("stores no fix that was requested before the erasure", async () => {
+  const app = await startScenario({ fixDelayMs: 5000 });
+  app.locator.refreshLocation();
+  await app.eraseAllData();
+  await advanceTime(10_000);
+  expect(listStoredValues(app).join()).not.toContain("45.76");
+});
