@@ -1,4 +1,8 @@
 module.exports = function createBabelConfig(api) {
   api.cache(true);
-  return { presets: ["babel-preset-expo"] };
+  return {
+    presets: ["babel-preset-expo"],
+    // Leaves Paper's unused components out of the release bundle.
+    env: { production: { plugins: ["react-native-paper/babel"] } },
+  };
 };
