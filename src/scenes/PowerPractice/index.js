@@ -44,24 +44,27 @@ export function PowerPractice({ navigation }) {
       testID="power-practice-screen"
       title={t("practice.title")}
       footer={
-        <>
+        <View style={styles.actions}>
           {status !== "waiting" && (
             <Button
+              style={styles.action}
               variant="outlined"
               label={t("practice.restart")}
               onPress={resetAttempt}
             />
           )}
           <Button
+            style={styles.action}
             label={t("common:done")}
             onPress={() => navigation.goBack()}
           />
-        </>
+        </View>
       }
     >
       <Banner title={t("practice.notice")} message={t("practice.timeLimit")} />
       <EmptyState
         {...APPEARANCES[status]}
+        style={styles.state}
         title={title}
         message={t(`practice.${status}Message`)}
       >
@@ -72,5 +75,8 @@ export function PowerPractice({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  action: { flexGrow: 1 },
+  state: { paddingVertical: 0 },
   indicator: { flexDirection: "row", gap: spacing.sm, marginTop: spacing.sm },
 });
