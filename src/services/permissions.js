@@ -3,8 +3,11 @@ import * as Contacts from "expo-contacts";
 import { openSettings } from "expo-linking";
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { isAndroid, wayflareAndroid } from "./wayflareAndroid";
+
+const POST_NOTIFICATIONS_API_LEVEL = 33;
 
 function createAndroidPermission(permission) {
   return {
@@ -31,10 +34,14 @@ const PERMISSIONS = {
   receiveSms: wayflareAndroid?.hasReceiveSmsPermissionInManifest
     ? createAndroidPermission("android.permission.RECEIVE_SMS")
     : null,
-  notifications: {
-    get: Notifications.getPermissionsAsync,
-    request: Notifications.requestPermissionsAsync,
-  },
+  // From Android 13, expo-notifications reports "denied" before the first request.
+  notifications:
+    isAndroid && Platform.Version >= POST_NOTIFICATIONS_API_LEVEL
+      ? createAndroidPermission("android.permission.POST_NOTIFICATIONS")
+      : {
+          get: Notifications.getPermissionsAsync,
+          request: Notifications.requestPermissionsAsync,
+        },
   camera: {
     get: Camera.getCameraPermissionsAsync,
     request: Camera.requestCameraPermissionsAsync,

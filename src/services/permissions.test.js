@@ -8,6 +8,7 @@ import { wayflareAndroid } from "./wayflareAndroid";
 jest.mock("expo", () => ({
   requireNativeModule: () => ({
     hasReceiveSmsPermissionInManifest: false,
+    getPermission: jest.fn(),
     requestPermission: jest.fn(),
   }),
 }));
@@ -54,6 +55,26 @@ if (Platform.OS === "android") {
     expect(wayflareAndroid.requestPermission).toHaveBeenCalledWith(
       "android.permission.SEND_SMS",
     );
+  });
+
+  it("reports notifications as undetermined on Android 13 before the first request", async () => {
+    let status;
+    jest.isolateModules(() => {
+      jest
+        .spyOn(require("react-native").Platform, "Version", "get")
+        .mockReturnValue(33);
+      require("expo-notifications").getPermissionsAsync.mockResolvedValue({
+        status: "denied",
+        canAskAgain: true,
+      });
+      require("./wayflareAndroid").wayflareAndroid.getPermission.mockResolvedValue(
+        { status: "undetermined", canAskAgain: true },
+      );
+
+      status = require("./permissions").permissions.getStatus("notifications");
+    });
+
+    await expect(status).resolves.toBe("undetermined");
   });
 
   it("does not request background location when location is refused", async () => {
