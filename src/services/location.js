@@ -7,10 +7,13 @@ import {
   hasServicesEnabledAsync,
 } from "expo-location";
 
+import { lifecycle } from "./lifecycle";
+import { waitForDelay } from "./waitForDelay";
 import { isAndroid } from "./wayflareAndroid";
 
 // Neither platform names the provider of a fused position, so its accuracy decides.
 const MAX_GPS_ACCURACY_M = 50;
+const SERVICE_START_DELAY_MS = 1500;
 
 function createFix({ coords, timestamp }) {
   return {
@@ -42,13 +45,24 @@ function getCurrentPosition() {
   });
 }
 
+async function getCurrentPositionWithRetry() {
+  try {
+    return await getCurrentPosition();
+  } catch (error) {
+    if (!isAndroid || lifecycle.isForeground()) throw error;
+    // A background trigger requests a fix before the alert service has gained location access.
+    await waitForDelay(SERVICE_START_DELAY_MS);
+    return getCurrentPosition();
+  }
+}
+
 export const location = {
   getLastKnownFix: () => readFix(getLastKnownPositionAsync),
 
   requestFix(timeoutMs) {
     return new Promise((resolve) => {
       const timer = setTimeout(() => resolve(null), timeoutMs);
-      readFix(getCurrentPosition).then((fix) => {
+      readFix(getCurrentPositionWithRetry).then((fix) => {
         clearTimeout(timer);
         resolve(fix);
       });

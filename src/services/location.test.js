@@ -1,5 +1,7 @@
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 
+import { lifecycle } from "./lifecycle";
 import { location } from "./location";
 
 jest.mock("expo", () => ({ requireNativeModule: () => ({}) }));
@@ -80,3 +82,17 @@ it("disables Android's location settings dialog", async () => {
     expect.objectContaining({ mayShowUserSettingsDialog: false }),
   );
 });
+
+if (Platform.OS === "android") {
+  it("repeats a background request that preceded the alert service", async () => {
+    jest.spyOn(lifecycle, "isForeground").mockReturnValue(false);
+    Location.getCurrentPositionAsync
+      .mockRejectedValueOnce(new Error("unavailable"))
+      .mockResolvedValueOnce(createPosition(12));
+
+    const fix = location.requestFix(10_000);
+    await jest.advanceTimersByTimeAsync(1500);
+
+    await expect(fix).resolves.toMatchObject({ accuracyM: 12 });
+  });
+}

@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 
+import { waitForDelay } from "./waitForDelay";
 import { isAndroid } from "./wayflareAndroid";
 
 const SOS_NOTIFICATION_ID = "sos";
@@ -77,11 +78,9 @@ async function isSosShown() {
 
 // Scheduling resolves before the system presents the notification, which it may never do.
 async function waitUntilSosShown() {
-  for (let count = 0; count < MAX_PRESENTATION_POLL_COUNT; count += 1) {
+  for (let index = 0; index < MAX_PRESENTATION_POLL_COUNT; index += 1) {
     if (await isSosShown()) return;
-    await new Promise((resolve) =>
-      setTimeout(resolve, PRESENTATION_POLL_INTERVAL_MS),
-    );
+    await waitForDelay(PRESENTATION_POLL_INTERVAL_MS);
   }
 }
 

@@ -1,10 +1,15 @@
 import { sendSMSAsync } from "expo-sms";
 
+import { waitForDelay } from "./waitForDelay";
 import {
   isAndroid,
   subscribeToAndroidEvent,
   wayflareAndroid,
 } from "./wayflareAndroid";
+
+// iOS drops a composer that is presented while a modal closes. expo-sms then never settles, and
+// rejects every later composer until the app restarts. The modal's fade takes about 300 ms.
+const MODAL_DISMISSAL_DELAY_MS = 600;
 
 export const sms = {
   canSendDirectly: isAndroid,
@@ -27,6 +32,7 @@ export const sms = {
     subscribeToAndroidEvent("onSmsReport", () => listener()),
 
   async openComposer({ phones, text }) {
+    if (!isAndroid) await waitForDelay(MODAL_DISMISSAL_DELAY_MS);
     const { result } = await sendSMSAsync(phones, text);
     return result;
   },

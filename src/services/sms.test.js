@@ -13,23 +13,30 @@ jest.mock("expo", () => ({
   }),
 }));
 
+function openComposer() {
+  const result = sms.openComposer({ phones: ["+33612345678"], text: "Help" });
+  jest.runAllTimers();
+  return result;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  sendSMSAsync.mockReset();
+});
+
 it.each(["sent", "cancelled", "unknown"])(
   "returns the composer result %s unchanged",
   async (result) => {
     sendSMSAsync.mockResolvedValue({ result });
 
-    await expect(
-      sms.openComposer({ phones: ["+33612345678"], text: "Help" }),
-    ).resolves.toBe(result);
+    await expect(openComposer()).resolves.toBe(result);
   },
 );
 
 it("rejects when the composer fails", async () => {
   sendSMSAsync.mockRejectedValue(new Error("unavailable"));
 
-  await expect(sms.openComposer({ phones: [], text: "" })).rejects.toThrow(
-    "unavailable",
-  );
+  await expect(openComposer()).rejects.toThrow("unavailable");
 });
 
 if (Platform.OS === "android") {
@@ -67,6 +74,17 @@ if (Platform.OS === "android") {
     expect(remove).toHaveBeenCalledTimes(1);
   });
 } else {
+  it("presents the composer only after a closing modal has faded out", async () => {
+    sendSMSAsync.mockResolvedValue({ result: "sent" });
+    sms.openComposer({ phones: ["+33612345678"], text: "Help" });
+
+    await jest.advanceTimersByTimeAsync(500);
+    expect(sendSMSAsync).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(100);
+    expect(sendSMSAsync).toHaveBeenCalledTimes(1);
+  });
+
   it("cannot send directly", () => {
     expect(sms.canSendDirectly).toBe(false);
   });

@@ -15,6 +15,7 @@ jest.mock("expo-audio", () => ({
     play: jest.fn(),
     pause: jest.fn(),
     release: jest.fn(),
+    addListener: jest.fn(),
   })),
   setAudioModeAsync: jest.fn(),
 }));
@@ -95,6 +96,36 @@ if (Platform.OS === "android") {
     unsubscribe();
 
     expect(listener.mock.calls).toEqual([["siren"], [null]]);
+  });
+
+  it.each([
+    [["paused"], "siren"],
+    [["playing", "waitingToPlayAtSpecifiedRate"], "siren"],
+    [["playing", "paused"], null],
+    [["playing", "paused", "playing"], "siren"],
+  ])(
+    "after the player statuses %j, reports %p as playing",
+    async (statuses, expectedName) => {
+      await sound.play("siren");
+      const [, emitStatus] = getPlayers()[0].addListener.mock.lastCall;
+
+      statuses.forEach((timeControlStatus) =>
+        emitStatus({ timeControlStatus }),
+      );
+
+      await expect(sound.getPlayingName()).resolves.toBe(expectedName);
+    },
+  );
+
+  it("ignores a late status of a stopped player", async () => {
+    await sound.play("siren");
+    await sound.stop();
+
+    getPlayers()[0].addListener.mock.lastCall[1]({
+      timeControlStatus: "playing",
+    });
+
+    await expect(sound.getPlayingName()).resolves.toBeNull();
   });
 
   it("switches the torch through the camera", () => {

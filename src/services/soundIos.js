@@ -8,11 +8,27 @@ let player = null;
 let playingName = null;
 let lastRequestId = 0;
 
+function setPlayingName(name) {
+  if (name === playingName) return;
+  playingName = name;
+  listeners.forEach((listener) => listener(name));
+}
+
 function replacePlayer(nextPlayer, name) {
   player?.release();
   player = nextPlayer;
-  playingName = name;
-  listeners.forEach((listener) => listener(name));
+  setPlayingName(name);
+}
+
+// expo-audio pauses for a call and when headphones are disconnected, and may resume after a call.
+function trackPauses(trackedPlayer, name) {
+  let hasStarted = false;
+  trackedPlayer.addListener("playbackStatusUpdate", ({ timeControlStatus }) => {
+    const isPaused = timeControlStatus === "paused";
+    hasStarted ||= !isPaused;
+    if (hasStarted && trackedPlayer === player)
+      setPlayingName(isPaused ? null : name);
+  });
 }
 
 async function play(name) {
@@ -30,6 +46,7 @@ async function play(name) {
     new File(Paths.bundle, `${name}.wav`).uri,
   );
   nextPlayer.loop = true;
+  trackPauses(nextPlayer, name);
   nextPlayer.play();
   replacePlayer(nextPlayer, name);
 }

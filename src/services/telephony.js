@@ -6,7 +6,7 @@ import {
   wayflareAndroid,
 } from "./wayflareAndroid";
 
-// iOS no longer tells apps anything about the SIM or the mobile network.
+// iOS exposes neither the SIM nor the mobile network to apps.
 const IOS_STATUS = {
   networkCountryCode: null,
   simCountryCode: null,
