@@ -14,5 +14,6 @@ export default defineConfig({
     { name: "light-360", use: SMALL_PHONE },
     { name: "dark-360", use: { ...SMALL_PHONE, colorScheme: "dark" } },
     { name: "french-360", use: { ...SMALL_PHONE, locale: "fr" } },
+    { name: "large-text-390", use: { ...LARGE_PHONE, fontScale: 2 } },
   ],
 });

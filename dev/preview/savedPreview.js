@@ -1,21 +1,24 @@
 export const PREVIEW_STORAGE_KEY = "wayflare-preview";
 
+export const UNDETERMINED_PERMISSIONS = {
+  location: "undetermined",
+  backgroundLocation: "undetermined",
+  sendSms: "undetermined",
+  receiveSms: "undetermined",
+  notifications: "undetermined",
+  camera: "undetermined",
+  contacts: "undetermined",
+};
+
 const NEW_INSTALLATION = {
   /** "real" or "fake". */
   backend: "real",
   /** Replaces the real backend's default address. */
   apiUrl: null,
   apiSwitches: {},
+  fontScale: 1,
   phoneState: {
-    permissions: {
-      location: "undetermined",
-      backgroundLocation: "undetermined",
-      sendSms: "undetermined",
-      receiveSms: "undetermined",
-      notifications: "undetermined",
-      camera: "undetermined",
-      contacts: "undetermined",
-    },
+    permissions: UNDETERMINED_PERMISSIONS,
     fixDelayMs: 800,
     smsReportDelayMs: 600,
   },

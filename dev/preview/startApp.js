@@ -1,12 +1,14 @@
 import axios, { AxiosError } from "axios";
 
 import { registerApp } from "~/app/registerApp";
+import { navigationRef } from "~/navigation/navigationRef";
 import { map } from "~/services/map";
 
 import { createFakeCamera } from "../fakes/camera";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { getApiUrl } from "../getApiUrl";
-import { navigationRef } from "../testing/navigationRef";
+import { watchMissingKeys } from "../testing/watchMissingKeys";
+import { applyFontScale } from "./applyFontScale";
 import { playSounds } from "./playSounds";
 import { restorePhone } from "./restorePhone";
 import { loadPreview } from "./savedPreview";
@@ -30,6 +32,7 @@ export function startApp() {
   const apiUrl = savedPreview.apiUrl ?? getApiUrl(window.location.hostname);
   document.body.dataset.platform = phone.getState().platform;
   playSounds(phone);
+  if (savedPreview.fontScale !== 1) applyFontScale(savedPreview.fontScale);
 
   const runtime = registerApp(
     createFakeServices({
@@ -41,6 +44,9 @@ export function startApp() {
           ? createRealServer(phone, apiUrl)
           : undefined,
     }),
+  );
+  watchMissingKeys(runtime.i18n, (key) =>
+    window.reportError(new Error(`Missing translation key ${key}`)),
   );
   window.preview = { phone, runtime, navigationRef };
   window.parent.dispatchEvent(new CustomEvent("appstart", { detail: phone }));

@@ -3,10 +3,17 @@ import { createRuntime } from "~/runtime/createRuntime";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { createFakePhone } from "../fakes/phone/createFakePhone";
 import { createPhoneState } from "./createPhoneState";
+import { watchMissingKeys } from "./watchMissingKeys";
 
 const cleanups = [];
+const missingKeys = [];
 
-afterEach(() => cleanups.splice(0).forEach((cleanUp) => cleanUp()));
+afterEach(() => {
+  cleanups.splice(0).forEach((cleanUp) => cleanUp());
+  const keys = [...new Set(missingKeys.splice(0))];
+  if (keys.length > 0)
+    throw new Error(`Missing translation keys: ${keys.join(", ")}`);
+});
 
 /**
  * Starts the app's runtime on a simulated phone, and resolves when it is ready.
@@ -26,6 +33,7 @@ export async function createTestRuntime({
     app.runtime?.dispose();
     const services = createFakeServices({ phone, CameraView, MapView });
     const runtime = createRuntime(services);
+    watchMissingKeys(runtime.i18n, (key) => missingKeys.push(key));
     services.background.setCommandHandler(runtime.handleCommand);
     Object.assign(app, runtime, { runtime });
   };

@@ -2,10 +2,10 @@ import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { Platform, View } from "react-native";
 
 import { App } from "~/app/App";
+import { navigationRef } from "~/navigation/navigationRef";
 
 import { createFakeCamera } from "../fakes/camera";
 import { createTestRuntime } from "./createTestRuntime";
-import { navigationRef } from "./navigationRef";
 
 function MapView({ fix, colorScheme }) {
   const label = `Map at ${fix?.lat}, ${fix?.lon} (${colorScheme})`;
@@ -13,7 +13,6 @@ function MapView({ fix, colorScheme }) {
 }
 
 async function mountApp(runtime) {
-  navigationRef.current = null;
   render(<App runtime={runtime} />);
   await act(async () => {});
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));

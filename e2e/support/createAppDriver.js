@@ -5,7 +5,7 @@ import { API_URL } from "./environment";
 const LAUNCH_TIMEOUT_MS = 90_000;
 
 /** Drives the preview's app and simulated phone through `window.preview`. */
-export function createAppDriver({ page, locale }) {
+export function createAppDriver({ page, locale, fontScale }) {
   const waitForLaunch = () =>
     page.waitForFunction(() => window.preview?.navigationRef.isReady(), null, {
       timeout: LAUNCH_TIMEOUT_MS,
@@ -39,7 +39,13 @@ export function createAppDriver({ page, locale }) {
   } = {}) {
     const locales = [{ languageCode: locale, regionCode: "FR" }];
     const phoneState = createPhoneState({ locales, ...options });
-    const savedPreview = { backend, apiUrl: API_URL, apiSwitches, phoneState };
+    const savedPreview = {
+      backend,
+      apiUrl: API_URL,
+      apiSwitches,
+      fontScale,
+      phoneState,
+    };
     // A blank page of the preview's origin gives access to its storage before the app starts.
     await page.route("/blank", (request) =>
       request.fulfill({ body: "", contentType: "text/html" }),
@@ -76,6 +82,9 @@ export function createAppDriver({ page, locale }) {
           window.preview.runtime.stores[name].setState(changes),
         [storeName, storeChanges],
       ),
+
+    pressButton: (name) =>
+      page.getByRole("button", { name, exact: true }).click(),
 
     /** Holds the SOS button until the app leaves the current screen. */
     async holdSos() {

@@ -3,6 +3,7 @@ import { test as baseTest, expect } from "@playwright/test";
 
 import { createI18n } from "~/i18n/createI18n";
 
+import { watchMissingKeys } from "../../dev/testing/watchMissingKeys";
 import { createAppDriver } from "./createAppDriver";
 import { createInbox } from "./createInbox";
 
@@ -38,12 +39,20 @@ export const test = baseTest.extend({
     expect(pageErrors, "uncaught page errors").toEqual([]);
   },
 
-  app: ({ page, locale }, provide) =>
-    provide(createAppDriver({ page, locale })),
+  fontScale: [1, { option: true }],
+
+  app: ({ page, locale, fontScale }, provide) =>
+    provide(createAppDriver({ page, locale, fontScale })),
 
   inbox: ({ request }, provide) => provide(createInbox(request)),
 
-  t: ({ locale }, provide) => provide(createI18n(locale).t),
+  async t({ locale }, provide) {
+    const i18n = createI18n(locale);
+    watchMissingKeys(i18n, (key) => {
+      throw new Error(`Missing translation key ${key}`);
+    });
+    await provide(i18n.t);
+  },
 
   capture: ({ page }, provide, { project }) =>
     provide(async (name) => {

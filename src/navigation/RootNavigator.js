@@ -1,8 +1,4 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -12,6 +8,7 @@ import { useReduceMotion } from "~/hooks/useReduceMotion";
 import { useRuntime } from "~/hooks/useRuntime";
 import { useAppTheme } from "~/theme";
 
+import { navigationRef } from "./navigationRef";
 import { ROUTES } from "./routes";
 import { useAlertNavigation } from "./useAlertNavigation";
 
@@ -27,13 +24,12 @@ export function RootNavigator() {
   const { stores } = useRuntime();
   const { colors, dark } = useAppTheme();
   const isMotionReduced = useReduceMotion();
-  const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const [initialRouteName] = useState(() =>
     stores.settings.getState().onboardingStep === null ? "Home" : "Onboarding",
   );
 
-  useAlertNavigation(navigationRef, isReady);
+  useAlertNavigation(isReady);
   useIncomingAlertNavigation(navigationRef);
 
   return (

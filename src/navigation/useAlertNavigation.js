@@ -10,13 +10,15 @@ import {
 import { useSnackbar } from "~/components";
 import { useRuntime } from "~/hooks/useRuntime";
 
+import { navigationRef } from "./navigationRef";
+
 function getAlertPhase(alert) {
   if (isCountingDown(alert)) return "countdown";
   return alert.sendingAt === null ? "cancelled" : "dispatched";
 }
 
 /** Other routes keep their keys, so an edited form below the alert is neither lost nor asked about. */
-function replaceRoutes(navigationRef, removedNames, addedRoutes) {
+function replaceRoutes(removedNames, addedRoutes) {
   const state = navigationRef.getRootState();
   const routes = [
     ...state.routes.filter(({ name }) => !removedNames.includes(name)),
@@ -28,7 +30,7 @@ function replaceRoutes(navigationRef, removedNames, addedRoutes) {
 }
 
 /** Shows the screen of each phase that an alert enters, whatever triggered it, and at launch. */
-export function useAlertNavigation(navigationRef, isReady) {
+export function useAlertNavigation(isReady) {
   const { i18n, stores } = useRuntime();
   const { showSnackbar, hideSnackbar } = useSnackbar();
 
@@ -38,7 +40,7 @@ export function useAlertNavigation(navigationRef, isReady) {
     function showAlertPhase(alert) {
       const phase = getAlertPhase(alert);
       if (phase === "cancelled") {
-        replaceRoutes(navigationRef, ["Countdown"], []);
+        replaceRoutes(["Countdown"], []);
         showSnackbar({
           message: i18n.t(
             alert.trigger === "checkIn"
@@ -51,10 +53,9 @@ export function useAlertNavigation(navigationRef, isReady) {
       Keyboard.dismiss();
       hideSnackbar();
       if (phase === "countdown") {
-        replaceRoutes(navigationRef, ["Countdown"], [{ name: "Countdown" }]);
+        replaceRoutes(["Countdown"], [{ name: "Countdown" }]);
       } else {
         replaceRoutes(
-          navigationRef,
           ["Countdown", "AlertStatus"],
           [{ name: "AlertStatus", params: { alertId: alert.id } }],
         );
@@ -74,5 +75,5 @@ export function useAlertNavigation(navigationRef, isReady) {
       )
         showAlertPhase(alert);
     });
-  }, [isReady, navigationRef, stores, i18n, showSnackbar, hideSnackbar]);
+  }, [isReady, stores, i18n, showSnackbar, hideSnackbar]);
 }

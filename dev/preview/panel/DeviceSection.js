@@ -1,12 +1,15 @@
 import { BOOT_STATE } from "../../fakes/phone/initialState";
 import { CONTACTS, PHONE_BOOK_ENTRIES } from "../../sampleData";
 import { createPhoneState } from "../../testing/createPhoneState";
+import { loadPreview } from "../savedPreview";
 import { PhoneControl, Section, Select } from "./controls";
 
 const LOCALES = {
   English: [{ languageCode: "en", regionCode: "FR" }],
   French: [{ languageCode: "fr", regionCode: "FR" }],
 };
+
+const FONT_SCALES = { "100%": 1, "130%": 1.3, "200%": 2 };
 
 const PICKED_ENTRIES = {
   "One number": PHONE_BOOK_ENTRIES.oneNumber,
@@ -45,6 +48,12 @@ export function DeviceSection({ phone, state, restartApp }) {
         options={LOCALES}
         value={state.locales}
         onChange={(locales) => restartWith({ locales })}
+      />
+      <Select
+        label="Text size"
+        options={FONT_SCALES}
+        value={loadPreview().fontScale}
+        onChange={(fontScale) => restartApp({ fontScale })}
       />
       <PhoneControl phone={phone} name="hasSignal" label="Mobile signal" />
       <PhoneControl phone={phone} name="isOnline" label="Internet" />
