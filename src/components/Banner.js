@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { breakpoints, radii, sizes, spacing, useAppTheme } from "~/theme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
+import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -26,8 +27,7 @@ export function Banner({
   ...props
 }) {
   const { tones } = useAppTheme();
-  const isStacked =
-    useWindowDimensions().fontScale > breakpoints.largeFontScale;
+  const isStacked = useIsLargeText();
   const content = (
     <>
       <Icon name={icon} size={sizes.iconMedium} tone={tone} />

@@ -17,6 +17,7 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isLoading,
+  secondaryAction,
   onConfirm,
   onDismiss,
   children,
@@ -60,6 +61,13 @@ export function ConfirmDialog({
               isLoading={isLoading}
               onPress={onConfirm}
             />
+            {secondaryAction && (
+              <Button
+                variant="tonal"
+                style={styles.secondaryAction}
+                {...secondaryAction}
+              />
+            )}
             <Button
               variant="text"
               label={cancelLabel ?? t("cancel")}
@@ -86,5 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
+  secondaryAction: { marginTop: spacing.xs },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { sizes, spacing } from "~/theme";
 
 import { Icon } from "./Icon";
@@ -22,6 +23,16 @@ export function ListRow({
   children,
   ...props
 }) {
+  const isStacked = useIsLargeText();
+  const valueText = value ? (
+    <Text
+      variant="bodyStrong"
+      tone="primary"
+      style={!isStacked && styles.trailingValue}
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon ? (
@@ -42,18 +53,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && valueText}
         {children}
       </View>
-      {value ? (
-        <Text
-          variant="bodyStrong"
-          tone="primary"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
+      {!isStacked && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" tone="muted" />}
     </>
@@ -88,5 +91,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  value: { maxWidth: "45%" },
+  trailingValue: { maxWidth: "45%", textAlign: "right" },
 });

@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native";
 
-import { fontFamilies, typography, useAppTheme } from "~/theme";
+import { fontFamilies, maxFontScales, typography, useAppTheme } from "~/theme";
 
 import { getToneColor } from "./toneColor";
 
@@ -16,6 +16,7 @@ export function Text({
   const theme = useAppTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         typography[variant],
         { color: color ?? getToneColor(theme, tone), textAlign: align },

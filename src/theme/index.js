@@ -2,4 +2,4 @@ export { useTheme as useAppTheme } from "react-native-paper";
 
 export { breakpoints, radii, sizes, spacing } from "./metrics";
 export { darkTheme, lightTheme } from "./themes";
-export { fontFamilies, typography } from "./typography";
+export { fontFamilies, maxFontScales, typography } from "./typography";

@@ -10,6 +10,9 @@ function createTextStyle(weight, fontSize, lineHeight) {
   return { fontFamily: fontFamilies[weight], fontSize, lineHeight };
 }
 
+/** Large variants grow less than body text, as in the systems' own scales, so that words fit a line. */
+export const maxFontScales = { headline: 1.5, title: 1.7, number: 1.7 };
+
 export const typography = {
   display: createTextStyle("extraBold", 56, 68),
   headline: createTextStyle("bold", 27, 34),
