@@ -3,9 +3,6 @@ import { expect, test } from "./support/fixtures";
 
 const contacts = [CONTACTS.smsOnly];
 
-const pressButton = (page, name) =>
-  page.getByRole("button", { name, exact: true }).click();
-
 const getSentTexts = async (app) => (await app.getPhoneState()).sentTexts;
 
 test("acceptance 1: SOS without contacts asks for one and sends nothing", async ({
@@ -14,7 +11,7 @@ test("acceptance 1: SOS without contacts asks for one and sends nothing", async 
 }) => {
   await app.open();
 
-  await pressButton(page, "SOS");
+  await app.pressButton("SOS");
 
   await expect(page.getByRole("dialog")).toContainText(
     "Add your first emergency contact",
@@ -34,7 +31,7 @@ test("acceptance 3: Cancel at 3 s marks the alert cancelled and sends no SMS", a
   await page.clock.setFixedTime(startedAtMs + 2000);
   await expect(page.getByRole("timer")).toHaveText("3");
 
-  await pressButton(page, "Cancel");
+  await app.pressButton("Cancel");
   await page.clock.setFixedTime(startedAtMs + 20_000);
 
   await app.navigate("History");
@@ -81,28 +78,9 @@ test("an iPhone shows a cancelled composer as failed, and sends on Retry", async
   await expect(page.getByText("Text · cancelled in Messages")).toBeVisible();
 
   await app.setPhoneState({ composerResult: "sent" });
-  await pressButton(page, "Retry");
+  await app.pressButton("Retry");
 
   await expect(page.getByText("Text · handed to Messages")).toBeVisible();
-});
-
-test("an alert raised without signal goes when it returns, and ends with an all-clear", async ({
-  app,
-  page,
-}) => {
-  await app.open({ contacts, hasSignal: false, settings: { countdownSec: 0 } });
-  await app.holdSos();
-  await expect(page.getByText("Text · waiting for signal")).toBeVisible();
-
-  await app.setPhoneState({ hasSignal: true });
-  await expect(page.getByLabel("Camille Martin, Text, Sent")).toBeVisible();
-  await pressButton(page, "I'm safe now");
-  await pressButton(page, "Yes, I'm safe");
-
-  await expect(
-    page.getByLabel("Camille Martin, “I'm safe” text, Sent"),
-  ).toBeVisible();
-  expect(await getSentTexts(app)).toHaveLength(2);
 });
 
 test("SOS and the three numbers need no scrolling at 360×640", async ({
@@ -116,5 +94,16 @@ test("SOS and the three numbers need no scrolling at 360×640", async ({
   await expect(page.getByTestId("sos-button")).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId("emergency-numbers")).toBeInViewport({
     ratio: 1,
+  });
+});
+
+test.describe("with text at 200%", () => {
+  test.use({ fontScale: 2, viewport: { width: 360, height: 640 } });
+
+  test("SOS needs no scrolling despite a warning", async ({ app, page }) => {
+    await app.open({ contacts, permissions: { sendSms: "denied" } });
+
+    await expect(page.getByTestId("readiness-banner")).toBeVisible();
+    await expect(page.getByTestId("sos-button")).toBeInViewport({ ratio: 1 });
   });
 });

@@ -14,9 +14,6 @@ const LONG_NAME = createContact({
 });
 const FAMILY = { contacts: [MAYA, DAD, SAM], isSignedIn: true };
 
-const pressButton = (page, name) =>
-  page.getByRole("button", { name, exact: true }).click();
-
 async function raiseAlert({ app, page }, options) {
   await app.open({
     ...FAMILY,
@@ -99,6 +96,7 @@ const STATUS_STATES = {
     settings: { messageText: "Please help me. ".repeat(400) },
   },
   "alert-ios": { platform: "ios", contacts: [DAD] },
+  "alert-ios-offline": { platform: "ios", contacts: [DAD], isOnline: false },
   "alert-ios-unconfirmed": {
     platform: "ios",
     contacts: [MAYA],
@@ -114,20 +112,26 @@ for (const [name, options] of Object.entries(STATUS_STATES)) {
   });
 }
 
-test("ending an alert, and its history", async ({ app, page, t, capture }) => {
+test("ending an alert", async ({ app, page, t, capture }) => {
   await raiseAlert({ app, page }, { isOnline: false });
-  await pressButton(page, t("common:back"));
+  await app.pressButton(t("common:back"));
   await capture("home-active-alert");
 
   await page.getByRole("button", { name: t("home:activeAlert") }).click();
-  await pressButton(page, t("alert:end.stop.action"));
+  await app.pressButton(t("alert:end.stop.action"));
   await capture("alert-stop-dialog");
-  await pressButton(page, t("alert:end.keepActive"));
-  await pressButton(page, t("alert:end.safe.action"));
+  await app.pressButton(t("alert:end.keepActive"));
+  await app.pressButton(t("alert:end.safe.action"));
   await capture("alert-safe-dialog");
-  await pressButton(page, t("alert:end.safe.confirm"));
+  await app.pressButton(t("alert:end.safe.confirm"));
   await capture("alert-safe");
-  await pressButton(page, t("common:done"));
+});
+
+test("history", async ({ app, page, t, capture }) => {
+  await raiseAlert({ app, page }, { isOnline: false });
+  await app.pressButton(t("alert:end.safe.action"));
+  await app.pressButton(t("alert:end.safe.confirm"));
+  await app.pressButton(t("common:done"));
 
   await app.holdSos();
   await expect(page.getByTestId("alert-status-screen")).toBeVisible();
@@ -137,6 +141,28 @@ test("ending an alert, and its history", async ({ app, page, t, capture }) => {
     .getByRole("button", { name: t("alert:summary.ended.safe") })
     .click();
   await capture("history-detail");
+});
+
+test("paused location updates", async ({ app, page, t, capture }) => {
+  await page.clock.install();
+  await raiseAlert({ app, page }, { contacts: [MAYA] });
+  await page.clock.fastForward("01:01:00");
+  await page.getByText(t("alert:updates.resume")).scrollIntoViewIfNeeded();
+  await capture("alert-updates-paused");
+});
+
+test("an unsent all-clear", async ({ app, page, t, capture }) => {
+  await raiseAlert({ app, page }, { contacts: [MAYA, SAM] });
+  await app.setPhoneState({ hasSignal: false });
+  await app.pressButton(t("alert:end.safe.action"));
+  await app.pressButton(t("alert:end.safe.confirm"));
+  await capture("alert-all-clear-queued");
+  await app.pressButton(t("common:done"));
+  await capture("home-all-clear-queued");
+
+  await app.setPhoneState({ hasSignal: true, smsOutcome: "rejected" });
+  await expect(page.getByText(t("home:allClear.failed"))).toBeVisible();
+  await capture("home-all-clear-failed");
 });
 
 test("empty history", async ({ app, page, t, capture }) => {

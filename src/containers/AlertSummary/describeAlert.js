@@ -6,6 +6,8 @@ import {
 import { isPending } from "~/delivery/delivery";
 import { formatClockTime } from "~/i18n/formatTime";
 
+import { getInformedContactIds, listUnsentAllClears } from "./allClears";
+
 const END_APPEARANCES = {
   cancelled: { tone: "neutral", icon: "close-circle-outline" },
   stopped: { tone: "neutral", icon: "stop-circle-outline" },
@@ -14,15 +16,18 @@ const END_APPEARANCES = {
   expired: { tone: "neutral", icon: "timer-sand-complete" },
 };
 
-const PROGRESS_ICONS = {
-  countdown: "timer-outline",
-  alerted: "access-point",
-  sending: "send-outline",
-  waiting: "clock-outline",
-  inComposer: "message-text-outline",
-  openedInComposer: "message-question-outline",
-  unconfirmed: "help-circle-outline",
-  failed: "alert-circle",
+// A stalled alert has its own tone, so that it cannot be mistaken for a sent one at a glance.
+const PROGRESS_APPEARANCES = {
+  countdown: { icon: "timer-outline" },
+  alerted: { icon: "access-point" },
+  sending: { icon: "send-outline" },
+  inComposer: { icon: "message-text-outline" },
+  waiting: { tone: "warning", icon: "clock-outline" },
+  waitingForSignal: { tone: "warning", icon: "signal-off" },
+  waitingForInternet: { tone: "warning", icon: "wifi-off" },
+  openedInComposer: { tone: "warning", icon: "message-question-outline" },
+  unconfirmed: { tone: "warning", icon: "help-circle-outline" },
+  failed: { tone: "error", icon: "alert-circle" },
 };
 
 function getProgress(alert, alertedCount) {
@@ -34,6 +39,10 @@ function getProgress(alert, alertedCount) {
   if (pendingDeliveries.some(({ usesComposer }) => usesComposer))
     return "inComposer";
   if (pendingDeliveries.some(({ error }) => !error)) return "sending";
+  if (pendingDeliveries.some(({ error }) => error === "noService"))
+    return "waitingForSignal";
+  if (pendingDeliveries.some(({ error }) => error === "offline"))
+    return "waitingForInternet";
   if (pendingDeliveries.length > 0) return "waiting";
   if (unknownDelivery)
     return unknownDelivery.usesComposer ? "openedInComposer" : "unconfirmed";
@@ -61,15 +70,17 @@ function describeEndedAlert(alert, counts, t) {
     ...END_APPEARANCES[alert.endReason],
     title: t(`summary.ended.${alert.endReason}`),
   };
-  const hasUnsentAllClear = alert.deliveries.some(
-    ({ kind, state }) =>
-      kind === "allClear" && state !== "sent" && state !== "cancelled",
-  );
-  if (hasUnsentAllClear)
+  const informedCount = getInformedContactIds(alert).size;
+  if (listUnsentAllClears(alert).length > 0)
     return {
       ...description,
       tone: "warning",
       message: t("summary.allClearUnsent"),
+    };
+  if (informedCount > 0)
+    return {
+      ...description,
+      message: t("summary.allClearSent", { count: informedCount }),
     };
   if (counts.alertedCount > 0)
     return { ...description, message: t("summary.hadAlerted", counts) };
@@ -93,10 +104,9 @@ export function describeAlert(alert, { t, language }) {
     return describeEndedAlert(alert, counts, t);
 
   const progress = getProgress(alert, alertedCount);
-  const activeTone = alert.testMode ? "info" : "sos";
   const appearance = {
-    tone: progress === "failed" ? "error" : activeTone,
-    icon: PROGRESS_ICONS[progress],
+    tone: alert.testMode ? "info" : "sos",
+    ...PROGRESS_APPEARANCES[progress],
   };
   if (progress === "alerted") {
     return {

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar, StatusChip, Text } from "~/components";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { sizes, spacing } from "~/theme";
 
 import { describeDelivery } from "./describeDelivery";
@@ -12,6 +13,7 @@ export function DeliveryRow({ delivery, isFirstOfContact }) {
     delivery,
     t,
   );
+  const isLargeText = useIsLargeText();
   return (
     <View
       accessible
@@ -19,11 +21,13 @@ export function DeliveryRow({ delivery, isFirstOfContact }) {
       aria-label={accessibleName}
       style={[styles.row, !isFirstOfContact && styles.continuation]}
     >
-      <View style={styles.avatar}>
-        {isFirstOfContact && <Avatar name={delivery.contactName} />}
-      </View>
+      {!isLargeText && (
+        <View style={styles.avatar}>
+          {isFirstOfContact && <Avatar name={delivery.contactName} />}
+        </View>
+      )}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isLargeText && styles.fullWidth]}>
           {isFirstOfContact && (
             <Text variant="bodyStrong">{delivery.contactName}</Text>
           )}
@@ -47,7 +51,6 @@ const styles = StyleSheet.create({
   },
   continuation: { paddingTop: 0 },
   avatar: { width: sizes.avatar },
-  // With large text the chip wraps below the name.
   content: {
     flex: 1,
     flexDirection: "row",
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   texts: { flexGrow: 1, flexBasis: "45%" },
+  fullWidth: { flexBasis: "100%" },
 });

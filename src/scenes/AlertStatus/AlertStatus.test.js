@@ -2,22 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
-import {
-  advanceTime,
-  pressButton,
-  raiseAlert,
-} from "../../../dev/testing/alertActions";
-import { renderApp } from "../../../dev/testing/renderApp";
-
-async function renderAlert(options) {
-  const app = await renderApp({
-    platform: "android",
-    contacts: [CONTACTS.smsOnly],
-    ...options,
-  });
-  await raiseAlert();
-  return app;
-}
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
+import { renderAlert } from "../../../dev/testing/renderAlert";
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -68,6 +54,37 @@ describe("delivery states", () => {
       ),
     ).toBeOnTheScreen();
   });
+});
+
+describe("while no message can go", () => {
+  const offlineEmail = {
+    contacts: [CONTACTS.emailOnly],
+    isSignedIn: true,
+    isOnline: false,
+  };
+
+  it.each([
+    ["It goes as soon as you have signal", { hasSignal: false }],
+    ["It goes as soon as you are online", offlineEmail],
+  ])("says: %s", async (expectedText, options) => {
+    await renderAlert(options);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["ios", 1],
+    ["android", 0],
+  ])(
+    "on %s shows %i request(s) to keep the app open",
+    async (platform, expectedCount) => {
+      await renderAlert({ ...offlineEmail, platform });
+
+      expect(screen.queryAllByText(/^Keep Wayflare open/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 });
 
 describe("recovery", () => {

@@ -50,17 +50,17 @@ export function LocationUpdates({ alert }) {
         subtitle={[t(`updates.${key}.message`), lastUpdate]
           .filter(Boolean)
           .join(" ")}
-        trailing={
-          isPaused && (
-            <Button
-              variant="tonal"
-              size="compact"
-              label={t("updates.resume")}
-              onPress={() => engine.resumeLocationUpdates()}
-            />
-          )
-        }
       />
+      {isPaused && (
+        <Button
+          variant="tonal"
+          size="compact"
+          icon="play-outline"
+          label={t("updates.resume")}
+          onPress={() => engine.resumeLocationUpdates()}
+          style={styles.button}
+        />
+      )}
       {reachedDeliveries.some(({ usesComposer }) => usesComposer) && (
         <TextLocationButton />
       )}

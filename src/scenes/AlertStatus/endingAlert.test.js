@@ -1,18 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
-import { pressButton, raiseAlert } from "../../../dev/testing/alertActions";
-import { renderApp } from "../../../dev/testing/renderApp";
-
-async function renderAlert(options) {
-  const app = await renderApp({
-    platform: "android",
-    contacts: [CONTACTS.smsOnly],
-    ...options,
-  });
-  await raiseAlert();
-  return app;
-}
+import { pressButton } from "../../../dev/testing/alertActions";
+import { renderAlert } from "../../../dev/testing/renderAlert";
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -47,6 +37,15 @@ describe("ending the alert", () => {
       ).toBeOnTheScreen();
     },
   );
+
+  it("confirms that the contacts have been told", async () => {
+    await renderAlert();
+
+    await pressButton("I'm safe now");
+    await pressButton("Yes, I'm safe");
+
+    expect(screen.getByText("1 contact has been told")).toBeOnTheScreen();
+  });
 
   it("warns while the all-clear has not gone", async () => {
     const app = await renderAlert();

@@ -4,14 +4,17 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { countAlertedContacts } from "~/alert/selectors";
 import { Button, Screen, Section, Text } from "~/components";
 import { AlertSummary } from "~/containers/AlertSummary";
+import { listAllClears } from "~/containers/AlertSummary/allClears";
 import { DeliveryList } from "~/containers/DeliveryList";
 import { EndAlertActions } from "~/containers/EndAlertActions";
 import { MissingAlert } from "~/containers/MissingAlert";
 import { RecoveryActions } from "~/containers/RecoveryActions";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { breakpoints } from "~/theme";
 
 import { CallForHelp } from "./CallForHelp";
+import { KeepOpenWarning } from "./KeepOpenWarning";
 import { LocationUpdates } from "./LocationUpdates";
 import { SmsPermissionWarning } from "./SmsPermissionWarning";
 import { useStatusAnnouncement } from "./useStatusAnnouncement";
@@ -40,24 +43,24 @@ function isListedMessage({ kind, state }) {
 
 function AlertStatusView({ alert, onDone }) {
   const { t } = useTranslation("alert");
-  const { fontScale, height } = useWindowDimensions();
-  const isShortWindow = height < breakpoints.shortWindowHeight;
+  const isShortWindow =
+    useWindowDimensions().height < breakpoints.shortWindowHeight;
   // With large text, pinned actions would leave the recipients no room.
-  const canPinActions = fontScale <= breakpoints.largeFontScale;
+  const canPinActions = !useIsLargeText();
+  // Recovery precedes the recipients wherever they need scrolling.
+  const hasLeadingRecovery = isShortWindow || !canPinActions;
   const isActive = alert.endedAt === null;
   const isFinishedTest = alert.endReason === "finished";
   const messages = alert.deliveries.filter(isListedMessage);
-  const allClears = alert.deliveries.filter(({ kind }) => kind === "allClear");
+  const allClears = listAllClears(alert);
   useStatusAnnouncement(alert);
 
-  const actions = isActive ? (
-    <>
-      {!alert.testMode && <CallForHelp />}
-      <EndAlertActions
-        alert={alert}
-        size={isShortWindow ? "compact" : "normal"}
-      />
-    </>
+  const callForHelp = isActive && !alert.testMode && <CallForHelp />;
+  const endActions = isActive ? (
+    <EndAlertActions
+      alert={alert}
+      size={isShortWindow ? "compact" : "normal"}
+    />
   ) : (
     <Button label={t("common:done")} onPress={onDone} />
   );
@@ -65,10 +68,18 @@ function AlertStatusView({ alert, onDone }) {
   return (
     <Screen
       title={t(alert.testMode ? "status.testTitle" : "status.title")}
-      footer={canPinActions && actions}
+      footer={
+        canPinActions && (
+          <>
+            {callForHelp}
+            {endActions}
+          </>
+        )
+      }
       testID="alert-status-screen"
     >
       <AlertSummary alert={alert} />
+      <KeepOpenWarning alert={alert} />
       {allClears.length > 0 && (
         <Section title={t("status.allClearSection")}>
           <DeliveryList deliveries={allClears}>
@@ -76,19 +87,20 @@ function AlertStatusView({ alert, onDone }) {
           </DeliveryList>
         </Section>
       )}
-      {isShortWindow && (
+      {hasLeadingRecovery && (
         <RecoveryActions
           alert={alert}
           deliveries={messages}
           style={styles.leadingActions}
         />
       )}
+      {!canPinActions && callForHelp}
       {(isActive || isFinishedTest) && (
         <SmsPermissionWarning alertId={alert.id} deliveries={messages} />
       )}
       <Section title={allClears.length > 0 && t("status.alertSection")}>
         <DeliveryList deliveries={messages}>
-          {!isShortWindow && (
+          {!hasLeadingRecovery && (
             <RecoveryActions alert={alert} deliveries={messages} />
           )}
         </DeliveryList>
@@ -99,7 +111,7 @@ function AlertStatusView({ alert, onDone }) {
           {t("status.testAdvice")}
         </Text>
       )}
-      {!canPinActions && actions}
+      {!canPinActions && endActions}
     </Screen>
   );
 }

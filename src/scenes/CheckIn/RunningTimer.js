@@ -18,7 +18,7 @@ import { TimerRing } from "./TimerRing";
 
 const EXTENSIONS_MS = [15 * MINUTE_MS, 60 * MINUTE_MS];
 // The check-in button takes the position of "Start timer", so a double tap would end the timer.
-const DOUBLE_TAP_GUARD_MS = 500;
+const DOUBLE_TAP_GUARD_MS = 1000;
 
 export function RunningTimer({ checkIn, notice, nowMs, onComplete }) {
   const { t, i18n } = useTranslation("checkIn");
@@ -26,6 +26,8 @@ export function RunningTimer({ checkIn, notice, nowMs, onComplete }) {
   const { showSnackbar } = useSnackbar();
   const { deadlineMs, note } = checkIn;
   const formatTime = (timeMs) => formatDueTime(timeMs, nowMs, i18n);
+  const hasJustStarted =
+    Math.abs(nowMs - Date.parse(checkIn.startedAt)) < DOUBLE_TAP_GUARD_MS;
 
   function extendTimer(durationMs) {
     runtime.checkIn.extendCheckIn(durationMs);
@@ -47,9 +49,7 @@ export function RunningTimer({ checkIn, notice, nowMs, onComplete }) {
         <Button
           icon="shield-check"
           label={t("complete")}
-          isDisabled={
-            nowMs < Date.parse(checkIn.startedAt) + DOUBLE_TAP_GUARD_MS
-          }
+          isDisabled={hasJustStarted}
           onPress={onComplete}
         />
       }

@@ -64,6 +64,16 @@ it("explains the 24 h limit of an extension", async () => {
   ).toBeOnTheScreen();
 });
 
+it("allows a check-in after the clock is set back", async () => {
+  await startTimer();
+
+  await skipToTime("20:00");
+
+  expect(
+    screen.getByRole("button", { name: "I'm OK, check in" }),
+  ).toBeEnabled();
+});
+
 it("checks in, returns to Home and cancels the email", async () => {
   const app = await startTimer();
 

@@ -94,16 +94,13 @@ export function TimerForm({ notice, nowMs }) {
         title={t("exactAlarms.title")}
         message={t("exactAlarms.message")}
         confirmLabel={t("common:openSettings")}
+        secondaryAction={{
+          label: t("exactAlarms.startAnyway"),
+          onPress: startTimer,
+        }}
         onConfirm={openAlarmSettings}
         onDismiss={() => setIsAlarmDialogVisible(false)}
-      >
-        <Button
-          variant="outlined"
-          size="compact"
-          label={t("exactAlarms.startAnyway")}
-          onPress={startTimer}
-        />
-      </ConfirmDialog>
+      />
       {discardDialog}
     </Screen>
   );

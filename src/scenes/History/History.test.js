@@ -6,6 +6,7 @@ import {
   pressButton,
   raiseAlert,
 } from "../../../dev/testing/alertActions";
+import { renderAlert } from "../../../dev/testing/renderAlert";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 /** Opens a history of one cancelled alert and one that is still active. */
@@ -53,6 +54,25 @@ it("shows an alert's text, location and deliveries", async () => {
   expect(screen.getByText(/^Help me\./)).toBeOnTheScreen();
   expect(screen.getByText("45.76404, 4.83566")).toBeOnTheScreen();
   expect(screen.getByLabelText("Camille Martin, Text, Sent")).toBeOnTheScreen();
+});
+
+it("labels a location from the IP address as approximate", async () => {
+  const app = await renderAlert({
+    permissions: { location: "denied" },
+    apiSwitches: {
+      ipLocation: {
+        lat: 45.75,
+        lon: 4.85,
+        countryCode: "FR",
+        utcOffsetMinutes: 60,
+      },
+    },
+  });
+  await app.navigate("History");
+
+  await pressButton(/^Your contact was alerted/);
+
+  expect(screen.getByText("45.75000, 4.85000 (approximate)")).toBeOnTheScreen();
 });
 
 it("shares one alert as text", async () => {

@@ -4,9 +4,16 @@ import { Card, ListRow } from "~/components";
 import { formatDateTime } from "~/i18n/formatTime";
 import { formatCoordinates } from "~/location/mapLink";
 
+function describeFix(fix, t) {
+  if (!fix) return t("history.noLocation");
+  const coordinates = formatCoordinates(fix);
+  return fix.source === "ip"
+    ? t("history.approximateLocation", { coordinates })
+    : coordinates;
+}
+
 export function AlertFacts({ alert }) {
   const { t, i18n } = useTranslation("alert");
-  const fix = alert.content?.fix;
   return (
     <Card>
       <ListRow
@@ -30,7 +37,7 @@ export function AlertFacts({ alert }) {
         <ListRow
           icon="map-marker-outline"
           title={t("history.location")}
-          subtitle={fix ? formatCoordinates(fix) : t("history.noLocation")}
+          subtitle={describeFix(alert.content.fix, t)}
         />
       )}
     </Card>

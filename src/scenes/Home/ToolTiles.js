@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card, Icon, Text, Touchable } from "~/components";
-import { breakpoints, spacing } from "~/theme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
+import { spacing } from "~/theme";
 
 const TOOLS = [
   {
@@ -27,10 +28,7 @@ const TOOLS = [
 export function ToolTiles() {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
-  const flexBasis =
-    useWindowDimensions().fontScale > breakpoints.largeFontScale
-      ? "45%"
-      : "30%";
+  const flexBasis = useIsLargeText() ? "45%" : "30%";
   return (
     <View style={styles.grid}>
       {TOOLS.map(({ name, icon, route, params }) => (
