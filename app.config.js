@@ -40,6 +40,7 @@ module.exports = {
     "./plugins/withApiUrlCheck",
     "./plugins/withIosCapabilities",
     "./plugins/withRemoteSirenSetting",
+    "./plugins/withStorageLimit",
     [
       "expo-audio",
       {

@@ -76,6 +76,16 @@ describe("default build", () => {
     expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
   });
 
+  it("raises the Android storage limit", () => {
+    expect(config._internal.modResults.android.gradleProperties).toContainEqual(
+      {
+        type: "property",
+        key: "AsyncStorage_db_size_in_MB",
+        value: "100",
+      },
+    );
+  });
+
   it("does not show the app above the lock screen", () => {
     expect(manifest.application[0].activity[0].$).not.toHaveProperty(
       "android:showWhenLocked",
