@@ -22,7 +22,7 @@ async function addFirstContact({ page, t }, { email = "" } = {}) {
     page.getByRole("textbox", { name: t(key), exact: true }).fill(text);
   await getButton("onboarding:welcome.start").click();
   await getButton("common:continue").click();
-  await fillField("onboarding:contact.userName", "Alex");
+  await fillField("editor:name", "Alex");
   await fillField("contacts:form.name", "Maya");
   await fillField("contacts:form.phone", "06 39 98 00 11");
   await fillField("contacts:form.email", email);

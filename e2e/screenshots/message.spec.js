@@ -43,3 +43,20 @@ test("recipient choice", async ({ app, page, capture }) => {
   await app.setStoreState("contacts", { contacts: [] });
   await capture("test-alert-no-contacts");
 });
+
+test("message editor on an iPhone, with one siren contact", async ({
+  app,
+  page,
+  t,
+  capture,
+}) => {
+  await app.open({
+    route: "Message",
+    platform: "ios",
+    contacts: [CONTACTS.withSiren, CONTACTS.smsOnly],
+  });
+  await page
+    .getByText(t("editor:preview.missingKeywordNote"))
+    .scrollIntoViewIfNeeded();
+  await capture("message-ios-siren");
+});

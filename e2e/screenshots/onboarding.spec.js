@@ -20,7 +20,7 @@ test("onboarding on Android", async ({ app, capture, page, t }) => {
   await capture("onboarding-permissions");
 
   await getButton("common:continue").click();
-  await getField("onboarding:contact.userName").fill("Alex");
+  await getField("editor:name").fill("Alex");
   await capture("onboarding-contact");
 
   await getButton("contacts:phoneBook.choose").click();

@@ -6,15 +6,10 @@ import {
   MAX_CONTACT_COUNT,
 } from "./contactList";
 import { formatPhoneNumber, getPhoneRegion } from "./formatPhoneNumber";
-import { normalizeInput } from "./normalizeInput";
+import { isBlank } from "./normalizeInput";
 import { parseEmailAddress } from "./parseEmailAddress";
-import { parsePhoneNumber } from "./parsePhoneNumber";
-
-export const MAX_NAME_LENGTH = 60;
-
-export function isBlank(text) {
-  return normalizeInput(text) === "";
-}
+import { getPhoneErrorKey, parsePhoneNumber } from "./parsePhoneNumber";
+import { getNameLengthError, normalizeName } from "./personName";
 
 /**
  * Returns the form values for `contact`, or for a new contact when it is undefined.
@@ -38,7 +33,7 @@ function convertToContactFields(values) {
   const email = parseEmailAddress(values.email);
   const viaSms = values.viaSms && phone !== null;
   return {
-    name: values.name.trim().replace(/\s+/g, " "),
+    name: normalizeName(values.name),
     phone,
     email,
     viaSms,
@@ -48,20 +43,17 @@ function convertToContactFields(values) {
 }
 
 function getNameError(name, t) {
-  if (isBlank(name)) {
-    return t("contacts:errors.nameRequired");
-  }
-  return name.length > MAX_NAME_LENGTH
-    ? t("contacts:errors.nameTooLong", { max: MAX_NAME_LENGTH })
-    : null;
+  return isBlank(name)
+    ? t("contacts:errors.nameRequired")
+    : getNameLengthError(name, t);
 }
 
 function getChannelErrors(values, fields, t) {
   const errors = {};
   if (!isBlank(values.phone) && fields.phone === null) {
-    errors.phone = values.regionCode
-      ? t("contacts:errors.phoneInvalid")
-      : t("contacts:errors.phoneNeedsCountry");
+    errors.phone = t(
+      `contacts:errors.${getPhoneErrorKey(values.phone, values.regionCode)}`,
+    );
   }
   if (!isBlank(values.email) && fields.email === null) {
     errors.email = t("contacts:errors.emailInvalid");

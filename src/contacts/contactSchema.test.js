@@ -72,10 +72,13 @@ describe("contact schema", () => {
     [{ name: " \u200e", phone: "0698765432" }, { name: "nameRequired" }],
     [{ name: "a".repeat(61), phone: "0698765432" }, { name: "nameTooLong" }],
     [{}, { phone: "destinationRequired" }],
-    [{ phone: "112" }, { phone: "phoneInvalid" }],
+    [{ phone: "112" }, { phone: "phoneTooShort" }],
+    [{ phone: "0612345678 0698765432" }, { phone: "phoneTooLong" }],
+    [{ phone: "06 12 34 56 78 (mobile)" }, { phone: "phoneCharacters" }],
+    [{ phone: "+999 1234 5678", regionCode: null }, { phone: "phoneInvalid" }],
     [{ phone: "0698765432", regionCode: null }, { phone: "phoneNeedsCountry" }],
     [{ phone: "0698765432", email: "sam@" }, { email: "emailInvalid" }],
-    [{ phone: "06 98", email: "sam@example.com" }, { phone: "phoneInvalid" }],
+    [{ phone: "06 98", email: "sam@example.com" }, { phone: "phoneTooShort" }],
     [{ phone: "0698765432", viaSms: false }, { viaSms: "channelRequired" }],
   ])("rejects %j with %j", (values, expected) => {
     expect(getErrors(parseForm(values))).toEqual(expected);

@@ -10,7 +10,7 @@ export function getPhoneRegion(phone) {
   return parsePhoneNumberFromString(phone)?.country ?? null;
 }
 
-/** Lists the stored number and address of `contact` on one line. */
+/** Lists the stored number and address of a contact, one a line. */
 export function formatDestinations({ phone, email }) {
-  return [phone && formatPhoneNumber(phone), email].filter(Boolean).join(" · ");
+  return [phone && formatPhoneNumber(phone), email].filter(Boolean).join("\n");
 }

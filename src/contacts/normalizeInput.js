@@ -8,3 +8,8 @@ export function normalizeInput(text) {
     .replace(/\p{Cf}/gu, "")
     .trim();
 }
+
+/** Tells whether `text` has no visible character. */
+export function isBlank(text) {
+  return !/[^\s\p{Cf}]/u.test(text);
+}

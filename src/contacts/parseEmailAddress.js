@@ -7,6 +7,8 @@ const MAX_ADDRESS_LENGTH = 254;
 const ATOM = /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+$/;
 const DOMAIN_LABEL = /^(?!-)[\p{L}\p{M}0-9-]{1,63}$/u;
 const TOP_LEVEL_LABEL = /^([\p{L}\p{M}]{2,63}|xn--[a-z0-9]{1,59})$/u;
+// "Maya Lee <maya@example.com>", as mail apps copy it.
+const NAMED_ADDRESS = /^[^<>@]*<([^<>]*)>[,;]?$/;
 const SUPPLEMENTARY_CHARACTER = /[\u{10000}-\u{10ffff}]/u;
 
 function isValidDomain(domain) {
@@ -23,7 +25,10 @@ function isValidDomain(domain) {
 export function parseEmailAddress(text) {
   const address = normalizeInput(text)
     .toLowerCase()
-    .replace(/^mailto:/, "");
+    .replace(NAMED_ADDRESS, "$1")
+    .replace(/^mailto:/, "")
+    .replace(/[,;]$/, "")
+    .replace(/’/g, "'");
   const parts = address.split("@");
   if (parts.length !== 2 || address.length > MAX_ADDRESS_LENGTH) {
     return null;

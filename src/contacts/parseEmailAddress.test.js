@@ -4,6 +4,9 @@ describe("parseEmailAddress", () => {
   it.each([
     ["maya@example.com", "maya@example.com"],
     ["  Maya@Example.COM\n", "maya@example.com"],
+    ["Maya Lee <Maya@example.com>", "maya@example.com"],
+    ["maya@example.com;", "maya@example.com"],
+    ["o’neil@example.com", "o'neil@example.com"],
     ["mailto:maya@example.com", "maya@example.com"],
     ["\u202amaya@example.com\u202c", "maya@example.com"],
     ["ｍａｙａ＠ｅｘａｍｐｌｅ．ｃｏｍ", "maya@example.com"],
@@ -33,6 +36,7 @@ describe("parseEmailAddress", () => {
     "ma ya@example.com",
     "rené@example.com",
     "maya@example.com, sam@example.com",
+    "sam@example.com, Maya <maya@example.com>",
     "maya@example.com\nBcc: sam",
     `maya@${"a".repeat(64)}.com`,
     `${"a".repeat(243)}@example.com`,

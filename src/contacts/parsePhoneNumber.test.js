@@ -55,6 +55,17 @@ describe("parsePhoneNumber", () => {
       "US",
       "+33612345678",
     ],
+    [
+      "a trunk 0 after the country code",
+      "+33 06 12 34 56 78",
+      "US",
+      "+33612345678",
+    ],
+    ["a country code without +", "33 6 12 34 56 78", "FR", "+33612345678"],
+    ["both + and 00", "+0033 6 12 34 56 78", "US", "+33612345678"],
+    ["a tab and a line break", "06\t12 34\n56 78", "FR", "+33612345678"],
+    ["a French label", "Tél. : 06 12 34 56 78", "FR", "+33612345678"],
+    ["a trailing comma", "06 12 34 56 78,", "FR", "+33612345678"],
     ["surrounding whitespace", "  06 12 34 56 78\n", "FR", "+33612345678"],
     [
       "international format, no region",

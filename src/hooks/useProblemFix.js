@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useAppStore } from "./useAppStore";
+import { useErrorSnackbar } from "./useErrorSnackbar";
 import { useRuntime } from "./useRuntime";
 
 /**
@@ -14,6 +15,7 @@ export function useProblemFix({ name, fix: { type, target } }) {
   const { t } = useTranslation("readiness");
   const { deviceMonitor, services, stores } = useRuntime();
   const navigation = useNavigation();
+  const reportError = useErrorSnackbar(t("settingsFailed"));
   const isBlocked = useAppStore(
     "device",
     ({ permissions }) =>
@@ -21,10 +23,13 @@ export function useProblemFix({ name, fix: { type, target } }) {
   );
   const handlers = {
     route: () => navigation.navigate(target),
-    permission: () => deviceMonitor.requestPermission(target),
-    restriction: () => services.restrictions.openSettings(target),
-    locationService: () => services.location.openServiceSettings(),
-    appSettings: () => services.permissions.openSettings(),
+    permission: () =>
+      deviceMonitor.requestPermission(target).catch(reportError),
+    restriction: () =>
+      services.restrictions.openSettings(target).catch(reportError),
+    locationService: () =>
+      services.location.openServiceSettings().catch(reportError),
+    appSettings: () => services.permissions.openSettings().catch(reportError),
     disableTestMode: () => stores.settings.setState({ testModeUntilMs: null }),
     dismissUnreadableData: () =>
       stores.settings.setState({

@@ -12,6 +12,7 @@ const MAX_TEST_AGE_MS = 90 * 24 * 60 * 60_000;
  * @property {"critical" | "warning" | "advice"} severity "critical": a contact, or every
  *   contact, cannot be alerted. "warning": a feature in use would fail. "advice": the set-up works.
  * @property {{ type: string, target?: string }} fix
+ * @property {boolean} [isTransient] It also occurs, briefly, while a trigger starts.
  * @property {object} [values] Interpolated into its texts.
  *
  * @typedef {object} Check A check function returns one, or null when it does not apply.

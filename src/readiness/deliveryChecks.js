@@ -1,10 +1,7 @@
 import { isSignedIn } from "~/account/isSignedIn";
 
-import {
-  isPermissionMissing,
-  listEnabledChannels,
-  listUsableChannels,
-} from "./listUsableChannels";
+import { listEnabledChannels, listUsableChannels } from "./listUsableChannels";
+import { isPermissionMissing } from "./permissionStatus";
 
 const OPEN_CONTACTS = { type: "route", target: "Contacts" };
 const OPEN_SIGN_IN = { type: "route", target: "SignIn" };

@@ -1,6 +1,6 @@
 import { listRemoteSirenProblems } from "~/remoteSiren/listRemoteSirenProblems";
 
-import { isPermissionMissing } from "./listUsableChannels";
+import { isPermissionMissing } from "./permissionStatus";
 
 const isRemoteSirenOn = ({ settings, device }) =>
   settings.remoteSirenSenders !== "off" &&
@@ -97,6 +97,7 @@ function checkSosNotification({ settings, device, capabilities }) {
     problem: !device.isSosNotificationShown && {
       name: "sosNotification",
       severity: "warning",
+      isTransient: true,
       fix: { type: "appSettings" },
     },
   };
@@ -109,6 +110,7 @@ function checkPowerButton(state) {
     problem: !state.device.isPowerButtonRunning && {
       name: "powerButton",
       severity: "warning",
+      isTransient: true,
       fix: { type: "restriction", target: "battery" },
     },
   };

@@ -1,9 +1,7 @@
 import { isSignedIn } from "~/account/isSignedIn";
 import { listDestinations } from "~/alert/planDeliveries";
 
-/** Tells whether a permission is missing on a platform that has it. */
-export const isPermissionMissing = (status) =>
-  status !== "granted" && status !== "unavailable";
+import { isPermissionMissing } from "./permissionStatus";
 
 export const listEnabledChannels = (contact) =>
   listDestinations(contact).map(({ channel }) => channel);

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { isSignedIn } from "~/account/isSignedIn";
 import { Banner, Card, FieldMessage, Section, SwitchRow } from "~/components";
-import { isBlank } from "~/contacts/contactSchema";
+import { isBlank } from "~/contacts/normalizeInput";
 import { useAppStore } from "~/hooks/useAppStore";
 
 import { SirenInstructions } from "./SirenInstructions";

@@ -3,6 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { BottomSheet, Button, Card, RadioRow, Section } from "~/components";
 
+// Android names its standard labels in English. Any other label is the user's own.
+const STANDARD_LABELS = ["mobile", "home", "work", "other"];
+
 export function PhoneBookChoice({ entry, onConfirm, onDismiss }) {
   const { t } = useTranslation("contacts");
   const [phoneIndex, setPhoneIndex] = useState(0);
@@ -39,6 +42,7 @@ export function PhoneBookChoice({ entry, onConfirm, onDismiss }) {
 }
 
 function OptionGroup({ title, icon, options, selectedIndex, onSelect }) {
+  const { t } = useTranslation("contacts");
   if (options.length < 2) {
     return null;
   }
@@ -50,7 +54,11 @@ function OptionGroup({ title, icon, options, selectedIndex, onSelect }) {
             key={value}
             icon={icon}
             title={value}
-            subtitle={label}
+            subtitle={
+              STANDARD_LABELS.includes(label)
+                ? t(`phoneBook.labels.${label}`)
+                : label
+            }
             isSelected={index === selectedIndex}
             onPress={() => onSelect(index)}
           />

@@ -41,7 +41,7 @@ export function PhoneField({ control, text }) {
             : undefined
         }
         inputMode="tel"
-        autoComplete="tel"
+        autoComplete="off"
         inputStyle={styles.input}
         leading={
           <Touchable

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Text, useSnackbar } from "~/components";
+import { Button, Text } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 import { createSirenInstructions } from "~/remoteSiren/createSirenInstructions";
 import { spacing } from "~/theme";
@@ -10,22 +11,24 @@ import { spacing } from "~/theme";
 export function SirenInstructions() {
   const { t } = useTranslation("contacts");
   const { services } = useRuntime();
-  const { showSnackbar } = useSnackbar();
+  const reportError = useErrorSnackbar(t("form.shareFailed"));
   const keyword = useAppStore("settings", (state) => state.sirenKeyword);
 
-  async function shareInstructions() {
-    try {
-      await services.sharing.shareText(createSirenInstructions({ keyword, t }));
-    } catch {
-      showSnackbar({ message: t("form.shareFailed") });
-    }
-  }
+  const shareInstructions = () =>
+    services.sharing
+      .shareText(createSirenInstructions({ keyword, t }))
+      .catch(reportError);
 
   return (
     <View style={styles.container}>
       <Text variant="caption" tone="muted">
         {t("form.sirenExplanation", { keyword })}
       </Text>
+      {!services.sms.canSendDirectly && (
+        <Text variant="caption" tone="muted">
+          {t("form.sirenComposerNote")}
+        </Text>
+      )}
       <Button
         variant="tonal"
         size="compact"

@@ -30,7 +30,8 @@ function useCrossFieldValidation({ subscribe, trigger }) {
 }
 
 /**
- * The fields of a contact, without a submit button.
+ * The fields of a contact, without a submit button. Autofill is off, because it offers the
+ * user's own name, number and address.
  *
  * @example
  * const [draft, setDraft] = useState();
@@ -57,7 +58,7 @@ export function ContactFields({ form, hasChannelOptions = true }) {
         label={t("form.name")}
         autoCapitalize="words"
         autoCorrect={false}
-        autoComplete="name"
+        autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("phone")}
@@ -70,7 +71,7 @@ export function ContactFields({ form, hasChannelOptions = true }) {
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
-        autoComplete="email"
+        autoComplete="off"
       />
       {hasChannelOptions && <ChannelFields form={form} values={values} />}
     </View>

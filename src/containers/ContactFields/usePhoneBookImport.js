@@ -7,7 +7,10 @@ import {
   deduplicateEntry,
   needsChoice,
 } from "~/contacts/phoneBookEntry";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
+import { isPermissionMissing } from "~/readiness/permissionStatus";
+import { logError } from "~/runtime/logError";
 
 import { PhoneBookChoice } from "./PhoneBookChoice";
 
@@ -22,12 +25,13 @@ import { PhoneBookChoice } from "./PhoneBookChoice";
 export function usePhoneBookImport(onDraft) {
   const { t } = useTranslation("contacts");
   const { services, stores } = useRuntime();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const [problem, setProblem] = useState(null);
   const [ambiguousEntry, setAmbiguousEntry] = useState(null);
 
   async function pickEntry() {
     const status = await services.permissions.request("contacts");
-    if (status !== "granted" && status !== "unavailable") {
+    if (isPermissionMissing(status)) {
       setProblem(status === "blocked" ? "blocked" : "denied");
       return;
     }
@@ -50,14 +54,15 @@ export function usePhoneBookImport(onDraft) {
     setProblem(null);
     try {
       await pickEntry();
-    } catch {
+    } catch (error) {
+      logError(error);
       setProblem("failed");
     }
   }
 
   function openSystemSettings() {
     setProblem(null);
-    return services.permissions.openSettings();
+    services.permissions.openSettings().catch(reportError);
   }
 
   function confirmChoice(choice) {

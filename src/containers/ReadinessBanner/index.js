@@ -7,6 +7,8 @@ import { useProblemFix } from "~/hooks/useProblemFix";
 import { useReadiness } from "~/hooks/useReadiness";
 import { describeProblem } from "~/readiness/describeProblem";
 
+import { useSettledProblems } from "./useSettledProblems";
+
 function ProblemBanner({ problem, onPress }) {
   const { i18n } = useTranslation();
   const { tone, title } = describeProblem(problem, i18n);
@@ -33,9 +35,10 @@ export function ReadinessBanner() {
     (state) => state.contacts.length,
   );
   const readiness = useReadiness();
+  const problems = useSettledProblems(readiness?.problems ?? []);
   if (!readiness) return null;
 
-  const { problems, advice } = readiness;
+  const { advice } = readiness;
   const openChecklist = () => navigation.navigate("Readiness");
   if (problems.length > 0)
     return <ProblemBanner problem={problems[0]} onPress={openChecklist} />;

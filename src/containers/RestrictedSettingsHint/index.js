@@ -2,7 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
+import { isPermissionRefused } from "~/readiness/permissionStatus";
 
 const SMS_PERMISSIONS = ["sendSms", "receiveSms"];
 
@@ -11,19 +13,20 @@ const SMS_PERMISSIONS = ["sendSms", "receiveSms"];
  * this exists only after a refused request, so nothing is rendered before one.
  */
 export function RestrictedSettingsHint({ permissionName }) {
-  const { t } = useTranslation("sound");
+  const { t } = useTranslation("readiness");
   const { services } = useRuntime();
+  const reportError = useErrorSnackbar(t("settingsFailed"));
   const isRefused = useAppStore("device", ({ permissions }) =>
-    ["denied", "blocked"].includes(permissions[permissionName]),
+    isPermissionRefused(permissions[permissionName]),
   );
   if (!SMS_PERMISSIONS.includes(permissionName) || !isRefused) return null;
   return (
     <Banner
-      title={t("remote.restrictedTitle")}
-      message={t("remote.restrictedMessage")}
+      title={t("restrictedSettings.title")}
+      message={t("restrictedSettings.message")}
       action={{
-        label: t("remote.appInfo"),
-        onPress: () => services.permissions.openSettings(),
+        label: t("restrictedSettings.action"),
+        onPress: () => services.permissions.openSettings().catch(reportError),
       }}
     />
   );

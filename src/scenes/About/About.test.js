@@ -13,7 +13,10 @@ it("shows the app's version", async () => {
 it.each([
   /GeoNames \(CC BY 4\.0\)/,
   /GeoLite2 data created by MaxMind/,
-  /Wikipedia/,
+  /FCDO.*Ireland.*Smartraveller.*E\.129.*Wikipedia and Wikidata/,
+  /Natural Earth/,
+  /country-coder \(ISC\)/,
+  /Unicode CLDR \(Unicode License v3\)/,
 ])("shows the attribution %s", async (attribution) => {
   await renderApp({ route: "About" });
 

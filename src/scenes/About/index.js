@@ -9,8 +9,8 @@ import {
   Screen,
   Section,
   Text,
-  useSnackbar,
 } from "~/components";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 import { sizes, spacing } from "~/theme";
 
@@ -38,16 +38,15 @@ const TOPIC_URLS = {
 export function About() {
   const { t } = useTranslation("settings");
   const { services } = useRuntime();
-  const { showSnackbar } = useSnackbar();
+  const reportError = useErrorSnackbar(t("about.linkFailed"));
 
   function getLinkProps(url) {
-    const showFailure = () => showSnackbar({ message: t("about.linkFailed") });
     return {
       role: "link",
       trailing: (
         <Icon name="open-in-new" size={sizes.iconMedium} tone="muted" />
       ),
-      onPress: () => services.sharing.openUrl(url).catch(showFailure),
+      onPress: () => services.sharing.openUrl(url).catch(reportError),
     };
   }
 

@@ -1,16 +1,15 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
+import {
+  fillField,
+  getContacts,
+  getSwitch,
+} from "../../../dev/testing/settingsSteps";
 
-const getSwitch = (name) => screen.getByRole("switch", { name });
-const getContacts = (app) => app.stores.contacts.getState().contacts;
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
-
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
+beforeEach(() => jest.useFakeTimers());
 
 async function openNewContact(options) {
   const app = await renderApp({ route: "ContactForm", ...options });
@@ -176,6 +175,20 @@ describe("siren", () => {
       screen.getByText(/only if they have Wayflare on Android.*#SOSSIREN#/),
     ).toBeOnTheScreen();
   });
+
+  it.each([
+    ["ios", 1],
+    ["android", 0],
+  ])(
+    "on %s, mentions the shared text %i times",
+    async (platform, expectedCount) => {
+      await openStoredContact(CONTACTS.withSiren, { platform });
+
+      expect(screen.queryAllByText(/one text to everyone/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it("shares the set-up instructions", async () => {
     const app = await openStoredContact(CONTACTS.withSiren);

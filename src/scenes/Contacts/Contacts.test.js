@@ -5,12 +5,13 @@ import {
   createContact,
   PHONE_BOOK_ENTRIES,
 } from "../../../dev/sampleData";
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { getContacts } from "../../../dev/testing/settingsSteps";
 
 const openContacts = (options) => renderApp({ route: "Contacts", ...options });
-const getContacts = (app) => app.stores.contacts.getState().contacts;
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
+
+beforeEach(() => jest.useFakeTimers());
 
 describe("the list", () => {
   it("invites the user to add a first contact", async () => {
@@ -28,7 +29,7 @@ describe("the list", () => {
 
     expect(
       screen.getByLabelText(
-        "Sam Okafor, +33 6 39 98 00 02 · sam@example.com, Text, Email",
+        "Sam Okafor, +33 6 39 98 00 02 sam@example.com, Text, Email",
       ),
     ).toBeOnTheScreen();
     expect(
@@ -129,10 +130,10 @@ describe("phone-book import", () => {
     });
 
     await userEvent.press(
-      screen.getByRole("radio", { name: "+44 20 7946 0123, work" }),
+      screen.getByRole("radio", { name: "+44 20 7946 0123, Work" }),
     );
     await userEvent.press(
-      screen.getByRole("radio", { name: "r.clarke@example.org, work" }),
+      screen.getByRole("radio", { name: "r.clarke@example.org, Work" }),
     );
     await pressButton("Continue");
     await pressButton("Save contact");

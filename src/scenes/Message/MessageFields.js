@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner, Text, TextField } from "~/components";
-import { MAX_NAME_LENGTH } from "~/contacts/contactSchema";
+import { isBlank } from "~/contacts/normalizeInput";
+import { UserNameField } from "~/containers/UserNameField";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
 import { sizes, spacing } from "~/theme";
@@ -15,7 +16,7 @@ export function MessageFields({ partCount }) {
   const { t } = useTranslation("editor");
   const { stores } = useRuntime();
   const defaultText = t("message:defaultText");
-  const [name, setName] = useState(() => stores.settings.getState().userName);
+  const [isNameValid, setIsNameValid] = useState(true);
   const [text, setText] = useState(
     () => stores.settings.getState().messageText || defaultText,
   );
@@ -25,24 +26,16 @@ export function MessageFields({ partCount }) {
     "storageStatus",
     (state) => state.hasWriteFailure,
   );
-  const isNameTooLong = name.trim().length > MAX_NAME_LENGTH;
-
-  function changeName(value) {
-    setName(value);
-    if (value.trim().length <= MAX_NAME_LENGTH) {
-      nameAutosave.scheduleSave({ userName: value.trim() });
-    }
-  }
 
   function changeText(value) {
     setText(value);
     // The default is stored as "", so that it follows the app's language.
-    const isDefault = value.trim() === "" || value === defaultText;
+    const isDefault = isBlank(value) || value === defaultText;
     textAutosave.scheduleSave({ messageText: isDefault ? "" : value });
   }
 
   function getSaveState() {
-    if (hasWriteFailure || isNameTooLong) {
+    if (hasWriteFailure || !isNameValid) {
       return "unsaved";
     }
     return nameAutosave.isPending || textAutosave.isPending
@@ -53,19 +46,9 @@ export function MessageFields({ partCount }) {
   const saveState = getSaveState();
   return (
     <>
-      <TextField
-        label={t("name")}
-        value={name}
-        onChangeText={changeName}
-        error={
-          isNameTooLong
-            ? t("contacts:errors.nameTooLong", { max: MAX_NAME_LENGTH })
-            : undefined
-        }
-        helper={name.trim() === "" ? t("nameHelper") : undefined}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoComplete="name"
+      <UserNameField
+        onChange={(userName) => nameAutosave.scheduleSave({ userName })}
+        onValidityChange={setIsNameValid}
       />
       <TextField
         multiline
@@ -74,7 +57,7 @@ export function MessageFields({ partCount }) {
         onChangeText={changeText}
         placeholder={defaultText}
         inputStyle={styles.textInput}
-        helper={text.trim() === "" ? t("emptyHelper") : undefined}
+        helper={isBlank(text) ? t("emptyHelper") : undefined}
       />
       <View style={styles.status}>
         <Text

@@ -8,6 +8,7 @@ import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import { MessageFields } from "./MessageFields";
+import { useKeywordPreview } from "./useKeywordPreview";
 
 const MAX_PART_COUNT_WITHOUT_WARNING = 5;
 
@@ -15,12 +16,10 @@ export function Message({ navigation }) {
   const { t } = useTranslation("editor");
   const { stores } = useRuntime();
   const settings = useAppStore("settings");
-  const hasKeyword = useAppStore("contacts", ({ contacts }) =>
-    contacts.some(({ sirenTrigger }) => sirenTrigger),
-  );
   const testMode = useAppStore("settings", (state) =>
     isTestModeOn(state, Date.now()),
   );
+  const { hasKeyword, keywordNote } = useKeywordPreview(testMode);
   const { text, partCount } = useAlertPreview({ testMode, hasKeyword });
 
   return (
@@ -63,12 +62,7 @@ export function Message({ navigation }) {
           }
         />
       </Card>
-      <MessagePreview
-        text={text}
-        footnote={
-          hasKeyword && !testMode ? t("preview.keywordNote") : undefined
-        }
-      />
+      <MessagePreview text={text} footnote={keywordNote} />
     </Screen>
   );
 }

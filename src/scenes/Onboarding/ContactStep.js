@@ -9,14 +9,16 @@ import {
   useContactForm,
   usePhoneBookImport,
 } from "~/containers/ContactFields";
+import { UserNameField } from "~/containers/UserNameField";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useRuntime } from "~/hooks/useRuntime";
 
 import { SavedContacts } from "./SavedContacts";
 import { StepScreen } from "./StepScreen";
-import { UserNameField } from "./UserNameField";
 
 export function ContactStep({ steps }) {
   const { t } = useTranslation("onboarding");
+  const { stores } = useRuntime();
   const { contacts } = useAppStore("contacts");
   const hasContacts = contacts.length > 0;
   const [draft, setDraft] = useState();
@@ -25,7 +27,7 @@ export function ContactStep({ steps }) {
     draft,
     onSaved: () => Keyboard.dismiss(),
   });
-  // A skipped form stays in the stack, and must not hold up the end of onboarding.
+  // A skipped form stays in the stack, and must not block the end of onboarding.
   const isFocused = useIsFocused();
   const { discardDialog } = useDiscardGuard(
     isDirty && !hasContacts && isFocused,
@@ -42,7 +44,9 @@ export function ContactStep({ steps }) {
         )
       }
     >
-      <UserNameField />
+      <UserNameField
+        onChange={(userName) => stores.settings.setState({ userName })}
+      />
       {hasContacts ? (
         <SavedContacts contacts={contacts} />
       ) : (

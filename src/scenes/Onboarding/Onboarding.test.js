@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
 import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, getContacts } from "../../../dev/testing/settingsSteps";
 
 const UNASKED_PERMISSIONS = {
   location: "undetermined",
@@ -14,13 +15,11 @@ const UNASKED_PERMISSIONS = {
 const renderStep = (onboardingStep, options) =>
   renderApp({ settings: { onboardingStep }, ...options });
 const getHeading = (name) => screen.getByRole("heading", { name });
-const typeText = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 beforeEach(() => jest.useFakeTimers());
 
 describe("navigation", () => {
-  it("reaches Home for good when every step is skipped", async () => {
+  it("starts at Home after every step was skipped", async () => {
     const app = await renderStep("welcome");
 
     for (const name of ["Get started", "Skip", "Skip", "Skip", "Skip"])
@@ -138,13 +137,13 @@ describe("first contact", () => {
   it("stores the user's name and a typed contact", async () => {
     const app = await renderStep("contact");
 
-    typeText("Your name", " Alex ");
-    typeText("Name", "Maya");
-    typeText("Phone number", "06 39 98 00 11");
+    fillField("Your name", " Alex ");
+    fillField("Name", "Maya");
+    fillField("Phone number", "06 39 98 00 11");
     await pressButton("Save contact");
 
     expect(app.stores.settings.getState().userName).toBe("Alex");
-    expect(app.stores.contacts.getState().contacts).toMatchObject([
+    expect(getContacts(app)).toMatchObject([
       { name: "Maya", phone: "+33639980011", viaSms: true },
     ]);
   });
@@ -152,7 +151,7 @@ describe("first contact", () => {
   it("refuses a user name of 61 characters", async () => {
     const app = await renderStep("contact");
 
-    typeText("Your name", "a".repeat(61));
+    fillField("Your name", "a".repeat(61));
 
     expect(screen.getByText("Use at most 60 characters.")).toBeOnTheScreen();
     expect(app.stores.settings.getState().userName).toBe("");
@@ -161,7 +160,7 @@ describe("first contact", () => {
   it("asks before Back discards a typed contact", async () => {
     await renderStep("permissions");
     await pressButton("Continue");
-    typeText("Name", "Maya");
+    fillField("Name", "Maya");
 
     await pressButton("Back");
 
@@ -170,7 +169,7 @@ describe("first contact", () => {
 
   it("finishes although a skipped form holds text", async () => {
     const app = await renderStep("contact");
-    typeText("Name", "Maya");
+    fillField("Name", "Maya");
 
     for (const name of ["Skip", "Skip", "Skip"]) await pressButton(name);
 

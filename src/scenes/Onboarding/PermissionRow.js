@@ -1,19 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, Icon, ListRow } from "~/components";
+import { breakpoints, spacing } from "~/theme";
 
 export function PermissionRow({ name, icon, status, onRequest }) {
   const { t } = useTranslation("onboarding");
+  const isStacked =
+    useWindowDimensions().fontScale > breakpoints.largeFontScale;
   const title = t(`permissions.${name}.title`);
-  const isBlocked = status === "blocked";
-  return (
-    <ListRow
-      icon={icon}
-      title={title}
-      subtitle={t(`permissions.${name}.subtitle`)}
-      trailing={
-        status === "granted" ? (
+  const rowProps = { icon, title, subtitle: t(`permissions.${name}.subtitle`) };
+
+  if (status === "granted") {
+    return (
+      <ListRow
+        {...rowProps}
+        trailing={
           <View
             accessible
             role="img"
@@ -21,19 +23,32 @@ export function PermissionRow({ name, icon, status, onRequest }) {
           >
             <Icon name="check-circle" tone="success" />
           </View>
-        ) : (
-          <Button
-            variant="tonal"
-            size="compact"
-            label={t(isBlocked ? "permissions.settings" : "common:allow")}
-            aria-label={t(
-              isBlocked ? "permissions.openSettings" : "permissions.allow",
-              { name: title },
-            )}
-            onPress={onRequest}
-          />
-        )
-      }
+        }
+      />
+    );
+  }
+
+  const isBlocked = status === "blocked";
+  const button = (
+    <Button
+      variant="tonal"
+      size="compact"
+      label={t(isBlocked ? "permissions.settings" : "common:allow")}
+      aria-label={t(
+        isBlocked ? "permissions.openSettings" : "permissions.allow",
+        { name: title },
+      )}
+      style={isStacked && styles.stackedButton}
+      onPress={onRequest}
     />
   );
+  return isStacked ? (
+    <ListRow {...rowProps}>{button}</ListRow>
+  ) : (
+    <ListRow {...rowProps} trailing={button} />
+  );
 }
+
+const styles = StyleSheet.create({
+  stackedButton: { marginTop: spacing.sm },
+});

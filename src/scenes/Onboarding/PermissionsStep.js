@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, Section } from "~/components";
 import { RestrictedSettingsHint } from "~/containers/RestrictedSettingsHint";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
+import { isPermissionRefused } from "~/readiness/permissionStatus";
 import { logError } from "~/runtime/logError";
 
 import { PermissionRow } from "./PermissionRow";
@@ -21,12 +23,13 @@ export function PermissionsStep({ steps }) {
   const { t } = useTranslation("onboarding");
   const { deviceMonitor, services } = useRuntime();
   const { permissions, restrictions } = useAppStore("device");
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const [isRequesting, setIsRequesting] = useState(false);
   const names = Object.keys(PERMISSION_ICONS).filter(
     (name) => permissions[name] !== "unavailable",
   );
   const hasRefusal = names.some((name) =>
-    ["denied", "blocked"].includes(permissions[name]),
+    isPermissionRefused(permissions[name]),
   );
 
   async function requestRemainingPermissions() {
@@ -66,7 +69,9 @@ export function PermissionsStep({ steps }) {
               name={name}
               icon={PERMISSION_ICONS[name]}
               status={permissions[name]}
-              onRequest={() => deviceMonitor.requestPermission(name)}
+              onRequest={() =>
+                deviceMonitor.requestPermission(name).catch(reportError)
+              }
             />
           ))}
           {services.background.isAvailable && (
@@ -74,7 +79,9 @@ export function PermissionsStep({ steps }) {
               name="battery"
               icon="battery-heart-variant"
               status={restrictions.battery ? "undetermined" : "granted"}
-              onRequest={() => services.restrictions.openSettings("battery")}
+              onRequest={() =>
+                services.restrictions.openSettings("battery").catch(reportError)
+              }
             />
           )}
         </Card>

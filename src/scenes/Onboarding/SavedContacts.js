@@ -1,23 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Avatar, Card, ListRow, Section, useSnackbar } from "~/components";
+import { Avatar, Card, ListRow, Section } from "~/components";
 import { formatDestinations } from "~/contacts/formatPhoneNumber";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
 export function SavedContacts({ contacts }) {
   const { t } = useTranslation("onboarding");
   const { services } = useRuntime();
   const navigation = useNavigation();
-  const { showSnackbar } = useSnackbar();
+  const reportError = useErrorSnackbar(t("contact.shareFailed"));
 
-  async function shareIntroduction() {
-    try {
-      await services.sharing.shareText(t("contact.introduction"));
-    } catch {
-      showSnackbar({ message: t("contact.shareFailed") });
-    }
-  }
+  const shareIntroduction = () =>
+    services.sharing.shareText(t("contact.introduction")).catch(reportError);
 
   return (
     <Section title={t("contact.saved")}>

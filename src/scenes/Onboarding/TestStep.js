@@ -1,11 +1,16 @@
-import { TestAlertForm } from "~/containers/TestAlertForm";
+import {
+  TestAlertFooter,
+  TestAlertForm,
+  useTestAlertForm,
+} from "~/containers/TestAlertForm";
 
 import { StepScreen } from "./StepScreen";
 
 export function TestStep({ steps }) {
+  const form = useTestAlertForm({ onStarted: steps.finishOnboarding });
   return (
-    <StepScreen steps={steps}>
-      <TestAlertForm onStarted={() => steps.finishOnboarding()} />
+    <StepScreen steps={steps} footer={<TestAlertFooter form={form} />}>
+      <TestAlertForm form={form} />
     </StepScreen>
   );
 }

@@ -3,17 +3,18 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, Text } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { describeProblem } from "~/readiness/describeProblem";
 import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
-export function ReadinessSummary({ problemCount }) {
-  const { t } = useTranslation("readiness");
+export function ReadinessSummary({ problems }) {
+  const { t, i18n } = useTranslation("readiness");
   const { tones } = useAppTheme();
   const contactCount = useAppStore(
     "contacts",
     (state) => state.contacts.length,
   );
   const { tone, icon, title, message } =
-    problemCount === 0
+    problems.length === 0
       ? {
           tone: "success",
           icon: "shield-check",
@@ -21,9 +22,9 @@ export function ReadinessSummary({ problemCount }) {
           message: t("readyMessage"),
         }
       : {
-          tone: "warning",
+          tone: describeProblem(problems[0], i18n).tone,
           icon: "shield-alert",
-          title: t("problemCount", { count: problemCount }),
+          title: t("problemCount", { count: problems.length }),
           message: t("problemMessage"),
         };
   return (

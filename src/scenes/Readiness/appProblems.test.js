@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { TEST_LOGIN } from "../../../dev/fakes/apiRoutes";
 import { CONTACTS } from "../../../dev/sampleData";
@@ -9,18 +9,16 @@ import {
   pressFixButton,
   renderReadyApp,
 } from "../../../dev/testing/readinessSteps";
+import { fillField } from "../../../dev/testing/settingsSteps";
 
 const { smsOnly, smsAndEmail, emailOnly, withSiren } = CONTACTS;
 
 beforeEach(() => jest.useFakeTimers());
 
 async function signIn() {
-  fireEvent.changeText(
-    screen.getByLabelText("Your email address"),
-    TEST_LOGIN.email,
-  );
+  fillField("Your email address", TEST_LOGIN.email);
   await pressButton("Email me a code");
-  fireEvent.changeText(screen.getByLabelText("6-digit code"), TEST_LOGIN.code);
+  fillField("6-digit code", TEST_LOGIN.code);
   await advanceTime(1000);
 }
 

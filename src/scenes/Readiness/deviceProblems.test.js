@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
-import { pressButton } from "../../../dev/testing/alertActions";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import {
   changeSystemSettings,
   getBanner,
@@ -11,6 +11,7 @@ import {
 } from "../../../dev/testing/readinessSteps";
 
 const READY_TEXT = /Ready to alert 1 contact/;
+const TRIGGER_START_TIMEOUT_MS = 3000;
 const WITH_EMAIL = { contacts: [CONTACTS.smsAndEmail], isSignedIn: true };
 const WITH_POWER_BUTTON = {
   settings: { triggers: { button: true, notification: true, power: true } },
@@ -104,6 +105,7 @@ it.each([
   "reports $name until it is changed in system settings",
   async ({ name, cause, remedy, expectedText, expectedSettings }) => {
     const app = await renderAndroidApp(cause);
+    await advanceTime(TRIGGER_START_TIMEOUT_MS);
     expect(getBanner()).toHaveTextContent(expectedText);
 
     await openChecklist();
@@ -138,12 +140,76 @@ it("reports an SOS notification that the system hides, until it shows", async ()
     .spyOn(app.services.notifications, "isSosShown")
     .mockResolvedValue(false);
   await changeSystemSettings(app, {});
+  await advanceTime(TRIGGER_START_TIMEOUT_MS);
   expect(getBanner()).toHaveTextContent(/The SOS notification isn't showing/);
 
   isSosShown.mockRestore();
   await changeSystemSettings(app, {});
 
   expect(getBanner()).toHaveTextContent(READY_TEXT);
+});
+
+describe.each([
+  {
+    serviceName: "notifications",
+    methodName: "showSos",
+    phoneState: { sosNotification: null },
+    warningText: /The SOS notification isn't showing/,
+  },
+  {
+    serviceName: "powerButton",
+    methodName: "setEnabled",
+    phoneState: { isPowerButtonRunning: false },
+    warningText: /Power button SOS has stopped/,
+  },
+])(
+  "a cold start with $methodName pending",
+  ({ serviceName, methodName, phoneState, warningText }) => {
+    async function launchWithPendingTrigger() {
+      const app = await renderAndroidApp(WITH_POWER_BUTTON);
+      app.kill();
+      app.phone.setState(phoneState);
+      app.phone.launchApp();
+      jest
+        .spyOn(app.services[serviceName], methodName)
+        .mockReturnValue(new Promise(() => {}));
+      await app.launch();
+    }
+
+    it("shows no warning at first", async () => {
+      await launchWithPendingTrigger();
+
+      await advanceTime(1000);
+
+      expect(getBanner()).toHaveTextContent(READY_TEXT);
+    });
+
+    it("warns after the timeout", async () => {
+      await launchWithPendingTrigger();
+
+      await advanceTime(TRIGGER_START_TIMEOUT_MS);
+
+      expect(getBanner()).toHaveTextContent(warningText);
+    });
+  },
+);
+
+it("reports system settings that fail to open", async () => {
+  const app = await renderAndroidApp({
+    route: "Readiness",
+    isLocationServiceEnabled: false,
+  });
+  const consoleError = jest
+    .spyOn(console, "error")
+    .mockImplementation(() => {});
+  jest
+    .spyOn(app.services.location, "openServiceSettings")
+    .mockRejectedValue(new Error("No activity handles the intent."));
+
+  await pressFixButton("locationService");
+  consoleError.mockRestore();
+
+  expect(screen.getByText(/^That didn't open/)).toBeOnTheScreen();
 });
 
 it("notices a permission that was removed in the background", async () => {

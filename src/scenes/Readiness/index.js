@@ -17,7 +17,7 @@ function Checklist({ problems, advice, passedChecks }) {
   const { t, i18n } = useTranslation("readiness");
   return (
     <>
-      <ReadinessSummary problemCount={problems.length} />
+      <ReadinessSummary problems={problems} />
       {problems.map(renderProblem)}
       {advice.length > 0 && (
         <Section title={t("sections.advice")}>

@@ -1,16 +1,15 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { getContacts, sendAlert } from "../../../dev/testing/settingsSteps";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
   jest.useRealTimers();
   jest.restoreAllMocks();
 });
-
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 
 function openSettings() {
   return renderApp({
@@ -32,7 +31,7 @@ it("erases nothing when cancelled", async () => {
   await pressButton("Erase all data");
   await pressButton("Cancel");
 
-  expect(app.stores.contacts.getState().contacts).toEqual([CONTACTS.smsOnly]);
+  expect(getContacts(app)).toEqual([CONTACTS.smsOnly]);
 });
 
 it("opens onboarding after erasing", async () => {
@@ -67,8 +66,7 @@ it("reports a storage failure", async () => {
 
 it("requires ending an active alert first", async () => {
   const app = await openSettings();
-  await act(() => app.engine.startAlert({ trigger: "button" }));
-  await act(() => jest.advanceTimersByTimeAsync(6000));
+  await sendAlert(app);
   await app.navigate("Settings");
 
   await pressButton("Erase all data");

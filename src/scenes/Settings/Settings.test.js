@@ -6,25 +6,20 @@ import {
 } from "@testing-library/react-native";
 
 import { CONTACTS, POSITIONS } from "../../../dev/sampleData";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
+import {
+  getOutgoingTexts,
+  getSwitch,
+  sendAlert,
+} from "../../../dev/testing/settingsSteps";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2026-01-10T20:47:00Z") }));
 afterEach(() => jest.useRealTimers());
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-const getSentTexts = (app) =>
-  app.phone.getState().sentTexts.map(({ text }) => text);
-const getSwitch = (name) => screen.getByRole("switch", { name });
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
-const startAlert = (app) =>
-  act(() => app.engine.startAlert({ trigger: "button" }));
-
 function openSettings(options) {
   return renderApp({
     route: "Settings",
-    platform: "android",
     contacts: [CONTACTS.smsOnly],
     ...options,
   });
@@ -49,12 +44,12 @@ describe("countdown", () => {
     const app = await openSettings();
     setCountdown(9);
 
-    await startAlert(app);
+    await act(() => app.engine.startAlert({ trigger: "button" }));
     await advanceTime(8900);
-    expect(getSentTexts(app)).toHaveLength(0);
+    expect(getOutgoingTexts(app)).toHaveLength(0);
     await advanceTime(200);
 
-    expect(getSentTexts(app)).toHaveLength(1);
+    expect(getOutgoingTexts(app)).toHaveLength(1);
   });
 
   it("says that 0 s leaves no time to cancel", async () => {
@@ -86,10 +81,11 @@ describe("test mode", () => {
   it("marks an alert as a test", async () => {
     const app = await enableTestMode();
 
-    await startAlert(app);
-    await advanceTime(6000);
+    await sendAlert(app);
 
-    expect(getSentTexts(app)).toEqual([expect.stringMatching(/^TEST [-–] /)]);
+    expect(getOutgoingTexts(app)).toEqual([
+      expect.stringMatching(/^TEST [-–] /),
+    ]);
   });
 
   it("turns off at the time that it states", async () => {
@@ -117,15 +113,17 @@ describe("location updates", () => {
   ])(
     "with sendLocationUpdates %s, toggling yields %i texts after a move",
     async (sendLocationUpdates, expectedCount) => {
-      const app = await openSettings({ settings: { sendLocationUpdates } });
+      const app = await openSettings({
+        platform: "android",
+        settings: { sendLocationUpdates },
+      });
       await userEvent.press(getSwitch("Location updates"));
 
-      await startAlert(app);
-      await advanceTime(6000);
+      await sendAlert(app);
       await app.setPhoneState({ position: { ...POSITIONS.lyon, lat: 45.78 } });
       await advanceTime(3 * 60_000);
 
-      expect(getSentTexts(app)).toHaveLength(expectedCount);
+      expect(getOutgoingTexts(app)).toHaveLength(expectedCount);
     },
   );
 
@@ -188,10 +186,9 @@ describe("language", () => {
 
     await chooseOption(/^Language/, "Français");
     expect(screen.getByRole("heading", { name: "Réglages" })).toBeOnTheScreen();
-    await startAlert(app);
-    await advanceTime(6000);
+    await sendAlert(app);
 
-    expect(getSentTexts(app)).toEqual([
+    expect(getOutgoingTexts(app)).toEqual([
       expect.stringMatching(/^J'ai besoin d'aide/),
     ]);
   });

@@ -1,12 +1,12 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 const openSupport = (options) => renderApp({ route: "Support", ...options });
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 const createPendingPromise = () => new Promise(() => {});
 
+beforeEach(() => jest.useFakeTimers());
 // Store failures are logged as well as shown.
 beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => {}));
 afterEach(() => jest.restoreAllMocks());

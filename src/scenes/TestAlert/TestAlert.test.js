@@ -1,27 +1,29 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
+import {
+  getOutgoingTexts,
+  sendAlert,
+} from "../../../dev/testing/settingsSteps";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const toggleRecipient = (name) =>
   userEvent.press(screen.getByRole("checkbox", { name }));
 
 function openTestAlert(options) {
   return renderApp({
     route: "TestAlert",
-    platform: "android",
     contacts: [CONTACTS.smsOnly, CONTACTS.withSiren],
     ...options,
   });
 }
 
 async function sendTest() {
-  await userEvent.press(screen.getByRole("button", { name: "Send the test" }));
+  await pressButton("Send the test");
   await advanceTime(6000);
 }
 
@@ -36,14 +38,25 @@ it("previews the test prefix without the siren keyword", async () => {
   );
 });
 
-it("sends only to the chosen contacts", async () => {
-  const app = await openTestAlert();
+it("texts only the chosen contacts on Android", async () => {
+  const app = await openTestAlert({ platform: "android" });
 
   await toggleRecipient(/^Camille Martin/);
   await sendTest();
 
   expect(app.phone.getState().sentTexts).toMatchObject([
     { phone: "+33639980003" },
+  ]);
+});
+
+it("opens the composer with only the chosen contacts on iOS", async () => {
+  const app = await openTestAlert({ platform: "ios" });
+
+  await toggleRecipient(/^Camille Martin/);
+  await sendTest();
+
+  expect(app.phone.getState().composerCalls).toMatchObject([
+    { phones: ["+33639980003"], text: expect.stringMatching(/^TEST [-–] /) },
   ]);
 });
 
@@ -62,13 +75,12 @@ it("needs at least one recipient", async () => {
   await sendTest();
 
   expect(screen.getByText("Choose at least one contact.")).toBeOnTheScreen();
-  expect(app.phone.getState().smsAttempts).toEqual([]);
+  expect(getOutgoingTexts(app)).toEqual([]);
 });
 
 it("is refused during a real alert", async () => {
   const app = await openTestAlert({ contacts: [CONTACTS.smsOnly] });
-  await act(() => app.engine.startAlert({ trigger: "button" }));
-  await advanceTime(6000);
+  await sendAlert(app);
   await app.goBack();
 
   await sendTest();
@@ -76,13 +88,13 @@ it("is refused during a real alert", async () => {
   expect(
     screen.getByText("An alert is in progress. End it before you send a test."),
   ).toBeOnTheScreen();
-  expect(app.phone.getState().sentTexts).toHaveLength(1);
+  expect(getOutgoingTexts(app)).toHaveLength(1);
 });
 
 it("leads to the contact form when there are no contacts", async () => {
   const app = await openTestAlert({ contacts: [] });
 
-  await userEvent.press(screen.getByRole("button", { name: "Add contact" }));
+  await pressButton("Add contact");
 
   expect(app.getRouteName()).toBe("ContactForm");
 });
