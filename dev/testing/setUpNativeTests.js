@@ -1,6 +1,11 @@
 import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The preset's font scale is 2, which would select the large-text layouts.
+const metrics = { ...Dimensions.get("window"), fontScale: 1 };
+Dimensions.set({ window: metrics, screen: metrics });
 
 jest.mock(
   "react-native-safe-area-context",

@@ -91,6 +91,6 @@ export function RunningTimer({ checkIn, notice, nowMs, onComplete }) {
 }
 
 const styles = StyleSheet.create({
-  extensions: { flexDirection: "row", gap: spacing.md },
-  extension: { flex: 1 },
+  extensions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  extension: { flexGrow: 1, minWidth: "45%" },
 });
