@@ -1,6 +1,7 @@
 """Checks PostgreSQL and Redis, and creates the database. Run with the server's Python."""
 
 import argparse
+import os
 import sys
 
 try:
@@ -16,14 +17,7 @@ def prepare_database(*, recreate: bool) -> None:
     database = settings.DATABASES["default"]
     name = sql.Identifier(database["NAME"])
     with psycopg.connect(
-        dbname="postgres",
-        host=database["HOST"] or None,
-        port=database["PORT"] or None,
-        user=database["USER"] or None,
-        password=database["PASSWORD"] or None,
-        connect_timeout=5,
-        autocommit=True,
-        **database.get("OPTIONS", {}),
+        os.environ["DATABASE_URL"], dbname="postgres", connect_timeout=5, autocommit=True
     ) as connection:
         if recreate:
             connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))

@@ -1,8 +1,8 @@
 import logging
 import secrets
+from contextlib import closing
 from datetime import timedelta
 
-from django.core.mail import get_connection
 from django.db import transaction
 from django.utils import timezone, translation
 from django.utils.translation import gettext
@@ -10,7 +10,8 @@ from django.utils.translation import gettext
 from accounts.models import SignInCode
 from core.digests import compute_digest
 from core.errors import ApiError
-from core.smtp import SmtpError, render_message, send_message
+from core.messages import render_message
+from core.smtp import SmtpError, SmtpSession
 
 logger = logging.getLogger(__name__)
 
@@ -43,9 +44,9 @@ def send_code(email: str, code: str, language: str) -> None:
             subject=gettext("Your Wayflare sign-in code"),
             recipient=email,
         )
-    message.connection = get_connection(timeout=SMTP_TIMEOUT_SECONDS)
     try:
-        send_message(message)
+        with closing(SmtpSession(SMTP_TIMEOUT_SECONDS)) as session:
+            session.send_message(message)
     except SmtpError as error:
         logger.warning("Sign-in code was not sent: %s", error)
         if error.is_permanent:

@@ -44,9 +44,9 @@ def get_user(request: Request) -> User:
     return request.user
 
 
-def lock_user(user: User) -> None:
-    """Serialize the account's writes, including its deletion, until the transaction ends."""
-    if not User.objects.select_for_update().filter(id=user.id).exists():
+def lock_user(user: User, *, no_key: bool = False) -> None:
+    """Lock the row until the transaction ends. With `no_key`, others can still reference it."""
+    if not User.objects.select_for_update(no_key=no_key).filter(id=user.id).exists():
         raise RevokedTokenError
 
 

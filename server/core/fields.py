@@ -15,7 +15,7 @@ def normalize_typed_text(text: str) -> str:
 
 
 class EmailAddressField(serializers.EmailField):
-    """Yields one lower-case ASCII spelling per mailbox, so that limits and blocks hold."""
+    """Yields one lower-case ASCII spelling per address, so that limits and blocks hold."""
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=MAX_EMAIL_LENGTH, **kwargs)

@@ -1,8 +1,9 @@
+import logging
 import smtplib
-from typing import Any
 
-from django.core.mail import EmailMultiAlternatives
-from django.template.loader import render_to_string
+from django.core.mail import EmailMessage, get_connection
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_REQUIRED = 530
 
@@ -28,20 +29,30 @@ def _get_reply_code(error: OSError) -> int | None:
     return error.smtp_code if isinstance(error, smtplib.SMTPResponseException) else None
 
 
-def render_message(
-    template_name: str, context: dict[str, Any], *, subject: str, recipient: str
-) -> EmailMultiAlternatives:
-    """Render `template_name`.txt and .html. One recipient, as smtplib hides partial refusals."""
-    context = {**context, "subject": subject}
-    message = EmailMultiAlternatives(
-        subject, render_to_string(f"{template_name}.txt", context), to=[recipient]
-    )
-    message.attach_alternative(render_to_string(f"{template_name}.html", context), "text/html")
-    return message
+class SmtpSession:
+    """Connects for the first message, and reuses the connection until an error or `close`."""
 
+    def __init__(self, timeout_seconds: float | None = None) -> None:
+        self._backend = get_connection(timeout=timeout_seconds)
 
-def send_message(message: EmailMultiAlternatives) -> None:
-    try:
-        message.send()
-    except OSError as error:
-        raise SmtpError(error) from None
+    def send_message(self, message: EmailMessage) -> None:
+        try:
+            is_new_connection = self._backend.open()
+            try:
+                self._backend.send_messages([message])
+            except smtplib.SMTPSenderRefused:
+                if is_new_connection:
+                    raise
+                # A server that limits the messages per connection refuses the next MAIL FROM.
+                self.close()
+                self.send_message(message)
+        except OSError as error:
+            self.close()
+            raise SmtpError(error) from None
+
+    def close(self) -> None:
+        """Does not raise: a failed QUIT does not undo the messages already accepted."""
+        try:
+            self._backend.close()
+        except OSError as error:
+            logger.warning("SMTP connection did not close cleanly: %s", SmtpError(error))

@@ -31,7 +31,8 @@ def locate_ip(address: IPv4Address | IPv6Address) -> IpLocation:
             record = reader.city(address)
     except AddressNotFoundError as error:
         raise ApiError(404, "unknown_address", "The IP address has no record.") from error
-    except (OSError, InvalidDatabaseError) as error:
+    # geoip2 raises TypeError for a file of another edition, such as GeoLite2 Country.
+    except (OSError, InvalidDatabaseError, TypeError) as error:
         logger.error("GEOIP_DATABASE_PATH is unreadable: %s", error)
         raise ApiError(503, "geo_unavailable", "The IP database is unavailable.") from error
 

@@ -1,12 +1,15 @@
-"""An aiosmtpd handler that appends accepted messages to a file, and that file's reader."""
+"""An SMTP server that appends accepted messages to a file, and that file's reader."""
 
+import asyncio
 import json
+import sys
 import time
-from argparse import ArgumentParser
 from dataclasses import asdict, dataclass
 from email.parser import BytesHeaderParser
 from pathlib import Path
-from typing import Any, Self
+from typing import Any
+
+from aiosmtpd.smtp import SMTP
 
 EXCERPT_BYTES = 2000
 
@@ -22,10 +25,6 @@ class ReceivedMessage:
 class InboxWriter:
     def __init__(self, path: Path) -> None:
         self.path = path
-
-    @classmethod
-    def from_cli(cls, parser: ArgumentParser, path: str) -> Self:
-        return cls(Path(path))
 
     async def handle_DATA(self, server: Any, session: Any, envelope: Any) -> str:
         excerpt = envelope.content[:EXCERPT_BYTES]
@@ -59,3 +58,15 @@ class Inbox:
 
     def find_messages(self, recipient: str) -> list[ReceivedMessage]:
         return [message for message in self.read_messages() if message.recipient == recipient]
+
+
+async def serve_smtp(port: int, path: Path) -> None:
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(InboxWriter(path), hostname="localhost"), "127.0.0.1", port
+    )
+    print(f"Listening on port {port}", flush=True)
+    await server.serve_forever()
+
+
+if __name__ == "__main__":
+    asyncio.run(serve_smtp(int(sys.argv[1]), Path(sys.argv[2])))

@@ -99,13 +99,12 @@ def start_stack(*, short_delays: bool, web_process_count: int = 2) -> Iterator[S
         python = [sys.executable, "-m"]
         celery = [*python, "celery", "--app=config"]
         worker = [*celery, "worker", "--loglevel=info", "--without-mingle", "--without-gossip"]
-        smtp = [*python, "aiosmtpd", "--nosetuid", "--debug", f"--listen=127.0.0.1:{smtp_port}"]
         commands_and_ready_texts = {
             "redis": (
                 ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""],
                 "Ready to accept connections",
             ),
-            "smtp": ([*smtp, "--class=harness.inbox.InboxWriter", str(inbox.path)], "listening on"),
+            "smtp": ([*python, "harness.inbox", str(smtp_port), str(inbox.path)], "Listening on"),
             "web": ([*python, "gunicorn", f"--bind=127.0.0.1:{web_port}"], "Booting worker"),
             "alerts": (
                 [*worker, "-Q", "alerts", "-n", "alerts", "-c", str(ALERT_WORKER_CONCURRENCY)],

@@ -1,4 +1,5 @@
 import hashlib
+import re
 from dataclasses import asdict, dataclass
 from urllib.parse import urlencode
 
@@ -9,6 +10,7 @@ from django.urls import reverse
 from relay.models import Block
 
 SIGNING_SALT = "relay.block"
+SUBADDRESS_PATTERN = re.compile(r"\+[^@]*")
 
 
 @dataclass(frozen=True)
@@ -21,8 +23,10 @@ class BlockLink:
 
 
 def _compute_pair_digest(sender: str, recipient: str) -> str:
+    # name+tag@ is the mailbox of name@, so a tag on either address must not bypass a block.
+    pair = SUBADDRESS_PATTERN.sub("", f"{sender} {recipient}")
     # Unkeyed, so that blocks survive a change of SECRET_KEY.
-    return hashlib.sha256(f"{sender} {recipient}".encode()).hexdigest()
+    return hashlib.sha256(pair.encode()).hexdigest()
 
 
 def is_blocked(sender: str, recipient: str) -> bool:

@@ -7,7 +7,7 @@ from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
-from core.smtp import SmtpError, send_message
+from core.smtp import SmtpError, SmtpSession
 from relay.blocks import is_blocked
 from relay.messages import build_message
 from relay.models import PENDING_STATES, Delivery, ErrorCode, Mail, State
@@ -37,7 +37,7 @@ def claim_due_delivery(queue: str) -> Delivery | None:
     return delivery
 
 
-def attempt_delivery(delivery: Delivery) -> None:
+def attempt_delivery(delivery: Delivery, session: SmtpSession) -> None:
     if delivery.mail.is_cancelled:
         _record_result(delivery, State.CANCELLED)
     elif is_blocked(delivery.mail.user.email, delivery.recipient):
@@ -47,7 +47,7 @@ def attempt_delivery(delivery: Delivery) -> None:
         _record_result(delivery, State.FAILED, ErrorCode.UNDELIVERABLE)
     else:
         try:
-            send_message(build_message(delivery))
+            session.send_message(build_message(delivery))
         except SmtpError as error:
             logger.warning("Delivery %d was not sent: %s", delivery.id, error)
             _record_failure(delivery, error)
@@ -70,15 +70,12 @@ def _record_failure(delivery: Delivery, error: SmtpError) -> None:
 
 @transaction.atomic
 def _record_result(delivery: Delivery, state: State, error_code: ErrorCode | None = None) -> None:
-    mail = (
-        Mail.objects.select_for_update()
-        .only("is_cancelled", "photo")
-        .filter(id=delivery.mail_id)
-        .first()
-    )
-    if mail is None:  # The account was deleted during the attempt.
+    locked_mail = Mail.objects.select_for_update().filter(id=delivery.mail_id)
+    try:
+        is_cancelled = locked_mail.values_list("is_cancelled", flat=True).get()
+    except Mail.DoesNotExist:  # The account was deleted during the attempt.
         return
-    if state == State.QUEUED and mail.is_cancelled:
+    if state == State.QUEUED and is_cancelled:
         state = State.CANCELLED
 
     rows = Delivery.objects.filter(id=delivery.id)
@@ -91,4 +88,4 @@ def _record_result(delivery: Delivery, state: State, error_code: ErrorCode | Non
         failure_count=delivery.failure_count,
         next_attempt_at=delivery.next_attempt_at,
     )
-    mail.erase_content_if_final()
+    delivery.mail.erase_content_if_final()

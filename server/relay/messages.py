@@ -7,7 +7,7 @@ from django.utils import translation
 from django.utils.translation import gettext
 
 from core.digests import compute_digest
-from core.smtp import render_message
+from core.messages import render_message
 from relay.blocks import build_block_url
 from relay.models import Delivery
 
@@ -18,11 +18,13 @@ MAP_URL_PATTERN = re.compile(r"(https://maps\.google\.com/\?q=-?[0-9]+\.[0-9]+,-
 def build_message(delivery: Delivery) -> EmailMultiAlternatives:
     mail, sender = delivery.mail, delivery.mail.user.email
     block_url = build_block_url(sender, delivery.recipient, mail.language)
+    # Django checks SMTP's line length limit by splitlines(), but only \n ends a line on the wire.
+    body = "\n".join(mail.body.splitlines())
     # Text at even indexes, map URLs at odd ones.
-    body_segments = MAP_URL_PATTERN.split(mail.body)
+    body_segments = MAP_URL_PATTERN.split(body)
     context = {
         "sender": sender,
-        "body": mail.body,
+        "body": body,
         "body_segments": body_segments,
         "map_url": body_segments[-2] if len(body_segments) > 1 else None,
         "has_photo": bool(mail.photo),

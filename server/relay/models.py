@@ -56,7 +56,7 @@ class Mail(models.Model):
 
     def erase_content_if_final(self) -> None:
         """The caller holds this row's lock, so that the last delivery to finish sees the rest."""
-        if self.deliveries.filter(state__in=PENDING_STATES).exists():
+        if Delivery.objects.filter(mail_id=self.id, state__in=PENDING_STATES).exists():
             return
         _delete_photo_on_commit(self)
         Mail.objects.filter(id=self.id).update(subject="", body="", photo="")

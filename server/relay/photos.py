@@ -2,7 +2,7 @@ import io
 import struct
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from rest_framework.exceptions import ValidationError
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -20,15 +20,19 @@ def reencode_photo(upload: IO[bytes]) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_large
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-            upright = ImageOps.exif_transpose(image).convert("RGBA")
+            orientation = image.getexif().get(ExifTags.Base.Orientation)
+            pixels = image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise too_large from error
-    except (OSError, SyntaxError, TypeError, ValueError, struct.error) as error:
+    except (OSError, LookupError, SyntaxError, TypeError, ValueError, struct.error) as error:
         message = "The file is not a complete JPEG, PNG or WebP image."
         raise ValidationError(message, "invalid_image") from error
 
-    canvas = Image.new("RGB", upright.size, "white")
-    canvas.paste(upright, mask=upright)
+    canvas = Image.new("RGB", pixels.size, "white")
+    canvas.paste(pixels, mask=pixels)
+    # On the upload itself, exif_transpose would rewrite every tag and fail on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(canvas, in_place=True)
     output = io.BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

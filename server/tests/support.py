@@ -2,7 +2,9 @@ import email
 import email.policy
 import io
 import re
+from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from threading import Barrier
 
 from django.core.files.uploadedfile import SimpleUploadedFile
@@ -12,6 +14,8 @@ from rest_framework.test import APIClient
 
 from accounts.models import User
 from accounts.tokens import start_session
+from core.smtp import SmtpSession
+from relay.delivery import attempt_delivery
 from relay.tasks import send_due_deliveries
 
 KEY = "3f2b8c1e-5d4a-4e6f-9a7b-1c2d3e4f5a6b"
@@ -24,8 +28,13 @@ class ScriptedSmtpHandler:
         self.sender_reply = "250 OK"
         self.recipient_replies = {}
         self.data_reply = "250 OK"
+        self.quit_reply = "221 Bye"
+        self.max_messages_per_connection = None
+        self.message_count_by_connection = Counter()
 
     async def handle_MAIL(self, server, session, envelope, address, options):
+        if self.message_count_by_connection[session] == self.max_messages_per_connection:
+            return "421 Too many messages on this connection"
         envelope.mail_from = address
         return self.sender_reply
 
@@ -37,7 +46,11 @@ class ScriptedSmtpHandler:
         if self.data_reply.startswith("250"):
             content = envelope.content.replace(b"\r\n", b"\n")
             self.messages.append(email.message_from_bytes(content, policy=email.policy.default))
+            self.message_count_by_connection[session] += 1
         return self.data_reply
+
+    async def handle_QUIT(self, server, session, envelope):
+        return self.quit_reply
 
 
 def get_text(message, subtype="plain"):
@@ -97,6 +110,11 @@ def post_photo(client, content=None, **fields):
 def deliver_mail():
     send_due_deliveries("alerts")
     send_due_deliveries("photos")
+
+
+def send_claimed_delivery(delivery):
+    with closing(SmtpSession()) as session:
+        attempt_delivery(delivery, session)
 
 
 def get_states(client):

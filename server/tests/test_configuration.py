@@ -5,6 +5,7 @@ import sys
 
 import pytest
 from django.core.management import call_command
+from django.db import connection
 
 from harness.processes import SERVER_DIRECTORY
 
@@ -60,6 +61,13 @@ def test_models_match_the_migrations(db, capsys):
     call_command("makemigrations", "--check", "--dry-run")
 
     assert capsys.readouterr().out == "No changes detected\n"
+
+
+def test_statement_text_omits_parameter_values(db):
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT current_query(), %s", ["I need help"])
+
+        assert cursor.fetchone() == ("SELECT current_query(), $1", "I need help")
 
 
 def test_openapi_file_is_current(tmp_path):

@@ -89,3 +89,9 @@ def test_purge_deletes_expired_codes_and_sessions(client, time_machine):
     purge_expired_sign_ins()
 
     assert (SignInCode.objects.count(), Session.objects.count()) == (0, 0)
+
+
+def test_token_from_a_host_with_a_faster_clock_is_accepted(client, time_machine):
+    time_machine.move_to(timezone.now() - timedelta(minutes=1))
+
+    assert refresh_token(client).status_code == 200

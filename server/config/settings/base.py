@@ -34,6 +34,13 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 AUTH_USER_MODEL = "accounts.User"
 
 DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES["default"]["OPTIONS"] = {
+    # The app waits 8 s for a response; psycopg's default is 130 s.
+    "connect_timeout": 5,
+    # PostgreSQL logs the text of a failed statement, which would otherwise contain the message.
+    "server_side_binding": True,
+    **DATABASES["default"].get("OPTIONS", {}),
+}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 TIME_ZONE = "UTC"
@@ -96,7 +103,7 @@ CELERY_BEAT_SCHEDULE = {
         }
         for queue in ("alerts", "photos")
     },
-    # Housekeeping runs on the photo workers, so that it never delays an alert.
+    # Purges run on the photo workers, so that they never delay an alert.
     **{
         task: {"task": task, "schedule": timedelta(minutes=10), "options": {"queue": "photos"}}
         for task in (
@@ -117,7 +124,11 @@ REST_FRAMEWORK = {
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "URL_FORMAT_OVERRIDE": None,
 }
-SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=730)}
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(days=730),
+    # A host whose clock lags would answer a new token with 401, which the app treats as revocation.
+    "LEEWAY": timedelta(minutes=5),
+}
 SPECTACULAR_SETTINGS = {
     "TITLE": "Wayflare API",
     "DESCRIPTION": "Sign-in, mail relay and IP location for the Wayflare app.",

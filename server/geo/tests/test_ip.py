@@ -83,6 +83,14 @@ def test_corrupt_file_is_reported(anonymous, database_path, content):
     assert get_error(locate_ip(anonymous, "192.0.2.1")) == (503, "geo_unavailable", None)
 
 
+def test_file_of_another_edition_is_reported(anonymous, database_path):
+    writer = MMDBWriter(database_type="GeoLite2-Country")
+    writer.insert_network(IPSet(["192.0.2.1/32"]), {"country": FRANCE})
+    writer.to_db_file(str(database_path))
+
+    assert get_error(locate_ip(anonymous, "192.0.2.1")) == (503, "geo_unavailable", None)
+
+
 @pytest.mark.parametrize(
     ("proxy_count", "forwarded_for", "expected_status"),
     [

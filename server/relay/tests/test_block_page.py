@@ -90,3 +90,13 @@ def test_invalid_link_is_explained_in_the_browsers_language(browser):
     response = browser.get("/block", headers={"Accept-Language": "fr-CA"})
 
     assert "Ce lien ne fonctionne pas" in response.text
+
+
+@pytest.mark.parametrize(
+    ("sender", "recipient"),
+    [("ana+2@example.com", "bo@example.com"), ("ana@example.com", "bo+2@example.com")],
+)
+def test_subaddress_does_not_bypass_a_block(browser, url, sender, recipient):
+    browser.post(url, {"action": "block"})
+
+    assert is_blocked(sender, recipient)

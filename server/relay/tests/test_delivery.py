@@ -6,10 +6,17 @@ from django.utils import timezone
 
 from harness.client import build_recipients
 from harness.processes import find_free_port
-from relay.delivery import attempt_delivery, claim_due_delivery
+from relay.delivery import claim_due_delivery
 from relay.models import Delivery, Mail
 from relay.tasks import send_due_deliveries
-from tests.support import deliver_mail, get_states, post_mail, post_photo, run_concurrently
+from tests.support import (
+    deliver_mail,
+    get_states,
+    post_mail,
+    post_photo,
+    run_concurrently,
+    send_claimed_delivery,
+)
 
 SENT, QUEUED = ("sent", None), ("queued", None)
 LEASE = timedelta(seconds=120)
@@ -66,7 +73,7 @@ def test_refused_connection_is_queued_again(client, smtp, settings):
     assert (get_states(client), Delivery.objects.get().failure_count) == ([QUEUED], 1)
 
 
-def test_silent_server_times_out_and_is_queued_again(client, smtp, settings):
+def test_unresponsive_server_times_out_and_is_queued_again(client, smtp, settings):
     post_mail(client)
 
     with socket.create_server(("127.0.0.1", 0)) as server:
@@ -104,7 +111,7 @@ def test_retry_reaches_only_the_failed_recipient(client, smtp, clock):
 
 
 @pytest.mark.parametrize(("seconds", "expected_state"), [(119, "sending"), (120, "sent")])
-def test_dead_workers_claim_lasts_for_the_lease(client, smtp, clock, seconds, expected_state):
+def test_claim_without_a_result_lasts_for_the_lease(client, smtp, clock, seconds, expected_state):
     post_mail(client)
     claim_due_delivery("alerts")
 
@@ -121,7 +128,7 @@ def test_late_failure_does_not_overwrite_a_newer_result(client, smtp, clock):
     deliver_mail()
 
     smtp.data_reply = "451 Try later"
-    attempt_delivery(stale)
+    send_claimed_delivery(stale)
 
     assert get_states(client) == [SENT]
 
@@ -132,12 +139,12 @@ def test_duplicate_has_the_same_message_id(client, smtp, clock):
     clock.shift(LEASE)
 
     deliver_mail()
-    attempt_delivery(stale)
+    send_claimed_delivery(stale)
 
     assert smtp.messages[0]["Message-ID"] == smtp.messages[1]["Message-ID"]
 
 
-def test_delivery_that_always_kills_its_worker_fails(client, clock):
+def test_delivery_that_always_crashes_its_worker_fails(client, clock):
     post_mail(client)
     for _ in range(10):
         claim_due_delivery("alerts")
@@ -153,12 +160,12 @@ def test_account_deletion_during_an_attempt_leaves_no_row(client, smtp):
     delivery = claim_due_delivery("alerts")
 
     client.delete("/account")
-    attempt_delivery(delivery)
+    send_claimed_delivery(delivery)
 
     assert Delivery.objects.count() == 0
 
 
-def test_alert_workers_leave_photos_alone(client, smtp):
+def test_alert_task_does_not_send_photos(client, smtp):
     post_photo(client)
 
     send_due_deliveries("alerts")

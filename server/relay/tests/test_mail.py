@@ -1,11 +1,15 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from accounts.models import User
+from accounts.tokens import RevokedTokenError
 from harness.client import build_recipients
+from relay.intake import accept_mail
 from relay.models import Delivery, Mail
 from tests.support import (
     KEY,
@@ -52,6 +56,17 @@ def test_concurrent_requests_with_one_key_store_one_delivery():
     assert Delivery.objects.count() == 1
 
 
+@pytest.mark.django_db(transaction=True)
+def test_account_deleted_after_authentication_stores_nothing():
+    user = User.objects.create(email="ana@example.com")
+    User.objects.all().delete()
+
+    with pytest.raises(RevokedTokenError):
+        accept_mail(user, UUID(KEY), recipients=["bo@example.com"], language="en")
+
+    assert Mail.objects.count() == 0
+
+
 def test_another_users_key_does_not_suppress_a_mail(client, smtp):
     post_mail(create_client("cy@example.com"))
 
@@ -68,7 +83,7 @@ def test_repeated_recipient_gets_one_delivery(client):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_accepted_mail_wakes_an_alert_worker(client, publish_task):
+def test_accepted_mail_publishes_a_task_to_the_alert_queue(client, publish_task):
     post_mail(client)
 
     publish_task.assert_called_once_with(("alerts",), queue="alerts")

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from django.utils import timezone
 
-from relay.delivery import attempt_delivery, claim_due_delivery
+from relay.delivery import claim_due_delivery
 from tests.support import (
     KEY,
     create_client,
@@ -14,6 +14,7 @@ from tests.support import (
     get_states,
     post_mail,
     run_concurrently,
+    send_claimed_delivery,
 )
 
 PATH = f"/mail/{KEY}"
@@ -73,7 +74,7 @@ def test_cancelled_mail_is_not_sent(client, smtp, time_machine):
 
 def test_cancellation_reports_the_recipients_it_missed(client, smtp):
     post_mail(client, to=["bo@example.com", "cy@example.com", "di@example.com"])
-    attempt_delivery(claim_due_delivery("alerts"))
+    send_claimed_delivery(claim_due_delivery("alerts"))
     claim_due_delivery("alerts")
 
     assert sorted(cancel_mail(client)) == ["cancelled", "sending", "sent"]
@@ -85,7 +86,7 @@ def test_cancellation_during_an_attempt_prevents_its_retry(client, smtp):
     delivery = claim_due_delivery("alerts")
 
     cancel_mail(client)
-    attempt_delivery(delivery)
+    send_claimed_delivery(delivery)
 
     assert get_states(client) == [("cancelled", None)]
 
@@ -111,7 +112,7 @@ def test_mail_cancelled_before_its_request_is_not_sent(client, smtp):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_cancellation_wins_a_race_with_its_request(smtp):
+def test_cancellation_concurrent_with_its_request_sends_nothing(smtp):
     token = create_token("ana@example.com")
     actions = [post_mail, cancel_mail]
 

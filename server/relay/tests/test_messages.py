@@ -47,6 +47,12 @@ def test_text_part_holds_the_exact_body(relay_mail, body):
     assert get_text(relay_mail(body=body)).startswith(f"{body}\n\n--\n")
 
 
+def test_unicode_line_separators_become_line_breaks(relay_mail):
+    message = relay_mail(body="I need help.\u2028" * 100)
+
+    assert get_text(message).startswith("I need help.\n" * 100)
+
+
 @pytest.mark.parametrize(
     "subject", ["TEST \u2013 Aide 🆘", "Alerte d'Élodie. " * 25 + "Aide"], ids=["short", "long"]
 )

@@ -1,4 +1,5 @@
 import io
+import struct
 
 import pytest
 from PIL import ExifTags, Image
@@ -50,6 +51,13 @@ def test_body_accompanies_the_photo(client, smtp):
     assert get_text(smtp.messages[0]).startswith("Plate AB-123\n\nThe photo is attached")
 
 
+def test_repeated_key_writes_no_second_file(client, photo_directory):
+    post_photo(client)
+
+    assert post_photo(client).status_code == 202
+    assert len(list(photo_directory.iterdir())) == 1
+
+
 def test_metadata_and_trailing_bytes_are_removed(relay_photo):
     exif = Image.Exif()
     exif[ExifTags.Base.Model] = "secret"
@@ -61,6 +69,15 @@ def test_metadata_and_trailing_bytes_are_removed(relay_photo):
 def test_exif_orientation_is_applied(relay_photo):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
+
+    assert Image.open(io.BytesIO(relay_photo(encode_image((40, 20), exif=exif)))).size == (20, 40)
+
+
+def test_malformed_exif_tag_does_not_prevent_delivery(relay_photo):
+    # Each entry is tag, type, count and value. XResolution must be a rational, not ASCII.
+    orientation = struct.pack("<HHII", ExifTags.Base.Orientation, 3, 1, 6)
+    resolution = struct.pack("<HHI4s", ExifTags.Base.XResolution, 2, 3, b"72")
+    exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2) + orientation + resolution + bytes(4)
 
     assert Image.open(io.BytesIO(relay_photo(encode_image((40, 20), exif=exif)))).size == (20, 40)
 

@@ -50,6 +50,16 @@ def test_quota_resets_after_a_day(exhausted_client, time_machine):
     assert post_mail(exhausted_client).status_code == 202
 
 
+def test_new_day_counts_an_earlier_recipient_again(client, settings, time_machine):
+    settings.RECIPIENTS_PER_ACCOUNT_PER_DAY = 1
+    post_mail(client, key=None, to=RECIPIENTS[:1])
+    time_machine.move_to(timezone.now() + timedelta(days=1))
+
+    post_mail(client, key=None, to=RECIPIENTS[:1])
+
+    assert get_error(post_mail(client, to=RECIPIENTS[1:2])) == QUOTA_ERROR
+
+
 def test_quota_is_per_account(exhausted_client):
     assert post_mail(create_client("cy@example.com")).status_code == 202
 
