@@ -5,8 +5,9 @@ export function normalizeName(text) {
     .toLowerCase()
     .replace(/[\u0300-\u036f\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, "")
     .replace(/\b([a-z])\./g, "$1")
+    .replace(/['’]s\b/g, "s")
     .replace(/&/g, " and ")
-    .replace(/[\s.,()'`´‘’ʻʼ\-‐–]+/g, " ")
+    .replace(/[\s.,!?"“”()'`´‘’ʻʼ\-‐–]+/g, " ")
     .replace(/\bst(e?)\b/g, "saint$1")
     .trim();
 }

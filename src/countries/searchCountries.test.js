@@ -27,6 +27,7 @@ describe("searchCountries", () => {
     ["nz", "NZ"],
     ["zealand", "NZ"],
     ["korea south", "KR"],
+    ["s korea", "KR"],
     ["saint lucia", "LC"],
     ["st lucia", "LC"],
     ["st", "BL"],
@@ -34,6 +35,13 @@ describe("searchCountries", () => {
     ["guinea", "GN"],
     ["niger", "NE"],
     ["bali", "ID"],
+    ["uk?", "GB"],
+    ["the uk", "GB"],
+    ["the netherlands", "NL"],
+    ["le japon", "JP"],
+    ["Kingdom of Spain", "ES"],
+    ["Islamic Republic of Iran", "IR"],
+    ["People's Republic of China", "CN"],
   ])("puts the country named %j first", (query, expectedCode) => {
     expect(searchCodes(query)[0]).toBe(expectedCode);
   });
@@ -49,9 +57,11 @@ describe("searchCountries", () => {
     ["itlay", "IT"],
     ["united arab emirats", "AE"],
     ["newzealand", "NZ"],
-    ["the netherlands", "NL"],
-    ["the gambia", "GM"],
-  ])("forgives the spelling %j", (query, expectedCode) => {
+    ["the phillipines", "PH"],
+    ["chnia", "CN"],
+    ["inida", "IN"],
+    ["lybia", "LY"],
+  ])("matches the misspelling %j", (query, expectedCode) => {
     expect(searchCodes(query)[0]).toBe(expectedCode);
   });
 
@@ -66,9 +76,16 @@ describe("searchCountries", () => {
     expect(misrankedCountries).toEqual([]);
   });
 
-  it("lists no lookalike beside an exact match", () => {
+  it("lists no similar name beside an exact match", () => {
     expect(searchCodes("iran")).toEqual(["IR"]);
   });
+
+  it.each(["london", "tokyo"])(
+    "lists no unrelated country for the city %j",
+    (query) => {
+      expect(searchCodes(query)).toEqual([]);
+    },
+  );
 
   it("prefers the displayed name to a translation", () => {
     expect(searchCodes("sui", "fr")[0]).toBe("CH");
