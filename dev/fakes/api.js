@@ -20,7 +20,7 @@ const DEFAULT_SWITCHES = {
   ipLocation: null,
 };
 
-const waitFor = (durationMs) =>
+const waitForDuration = (durationMs) =>
   new Promise((resolve) => setTimeout(resolve, durationMs));
 
 function parseBody(data) {
@@ -76,11 +76,11 @@ export function createFakeApi({ isOnline = () => true } = {}) {
       ["hang", "acceptThenHang"].includes(mode) ||
       delayMs >= config.timeout
     ) {
-      await waitFor(config.timeout);
+      await waitForDuration(config.timeout);
       const message = `timeout of ${config.timeout}ms exceeded`;
       throw new AxiosError(message, "ETIMEDOUT", config);
     }
-    if (delayMs > 0) await waitFor(delayMs);
+    if (delayMs > 0) await waitForDuration(delayMs);
     request.response =
       mode === "unavailable"
         ? createErrorResponse(503, "database_unavailable")

@@ -25,7 +25,7 @@ const STATES = [
   [
     "remote-siren-blocked",
     { ...REMOTE, permissions: { receiveSms: "blocked" } },
-    "remote.restrictedMessage",
+    "readiness:restrictedSettings.message",
   ],
   [
     "remote-siren-problems",
@@ -53,7 +53,7 @@ const STATES = [
 for (const [name, options, textKey] of STATES) {
   test(name, async ({ app, capture, page, t }) => {
     await app.open(options);
-    const text = page.getByText(t(`sound:${textKey}`), { exact: true });
+    const text = page.getByText(t(textKey, { ns: "sound" }), { exact: true });
     await text.scrollIntoViewIfNeeded();
     await expect(text).toBeVisible();
     await capture(name);

@@ -64,6 +64,12 @@ test("power button set-up", async ({ app, capture, page, t }) => {
   await capture("power-button-on");
 });
 
+test("confirmation before practice", async ({ app, capture, t }) => {
+  await app.open({ route: "PowerButton", settings: POWER_ON });
+  await app.pressButton(t("triggers:power.practise"));
+  await capture("power-practice-confirmation");
+});
+
 test("power button practice", async ({ app, capture, page, t }) => {
   await app.open({ route: "PowerPractice", settings: POWER_ON });
   await capture("power-practice");

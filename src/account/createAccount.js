@@ -42,7 +42,7 @@ export function createAccount({ services, stores, api }) {
     await replaceToken().catch(logUnexpectedError);
   }
 
-  /** Does not wait for the server, so it works offline: the token is gone from the phone either way. */
+  /** Does not wait for the server, so it works offline: the local token is deleted first. */
   async function signOut() {
     const token = await secureStorage.getItem(SESSION_TOKEN_KEY);
     await clearSession();

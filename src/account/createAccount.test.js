@@ -13,7 +13,6 @@ async function startApp(options) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it("keeps the session across a restart", async () => {
   const app = await startApp({ isSignedIn: false });
@@ -45,7 +44,7 @@ it("makes no request at launch when signed out", async () => {
 });
 
 it.each(["offline", "unavailable", "hang"])(
-  "stays signed in when the renewal meets the mode %s",
+  "stays signed in when the renewal fails in mode %s",
   async (mode) => {
     const app = await startApp({ apiSwitches: { mode } });
 

@@ -113,7 +113,6 @@ async function callEveryOperation({ api, services, phone }) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it("calls every operation of openapi.yaml except the health check", async () => {
   const app = await createTestRuntime({ isSignedIn: true });
@@ -135,6 +134,7 @@ it("calls every operation of openapi.yaml except the health check", async () => 
 it.each([
   {},
   { ipLocation: IP_LOCATION },
+  { ipLocation: { ...IP_LOCATION, accuracyM: null, utcOffsetMinutes: null } },
   { mode: "unavailable" },
   { isCodeExpired: true },
   { isRateLimited: true },

@@ -43,7 +43,7 @@ export function createApiClient({ services, stores }) {
         headers: { ...headers, Authorization: token && `Bearer ${token}` },
       })
       .catch((error) => Promise.reject(convertAxiosError(error)));
-    // A proxy or captive portal can answer 200 with a page. That is not an accepted mail.
+    // A proxy or captive portal can respond 200 with HTML, which must not count as success.
     if (status !== 204 && typeof data !== "object") {
       throw createApiError(`The ${status} response body is not JSON.`, {
         status: null,

@@ -13,7 +13,6 @@ const MAIL = {
 };
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 async function startApp(apiSwitches) {
   const app = await createTestRuntime({ isSignedIn: true });
@@ -106,7 +105,7 @@ describe("errors", () => {
     });
   });
 
-  it("does not take a captive portal's 200 page for the server's answer", async () => {
+  it("rejects a captive portal's 200 response", async () => {
     const { services, stores } = await startApp();
     const adapter = async (config) => ({
       status: 200,

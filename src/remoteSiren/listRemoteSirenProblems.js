@@ -1,5 +1,5 @@
 /**
- * Lists what keeps an enabled remote siren from working, most serious first: "receiveSms",
+ * Lists the unmet requirements of an enabled remote siren, by severity: "receiveSms",
  * "contacts", "notifications", "battery" and "autoRevoke".
  */
 export function listRemoteSirenProblems({

@@ -1,13 +1,12 @@
 import { selectActiveAlert } from "~/alert/selectors";
+import { DELIVERY_LIFETIME_MS } from "~/delivery/delivery";
 import { logError } from "~/runtime/logError";
-
-const MAX_MUTE_DURATION_MS = 24 * 60 * 60 * 1000;
 
 // A reply that quotes the keyword must not reveal a user who is hiding.
 function getMutedUntilMs(outboxState) {
   const alert = selectActiveAlert(outboxState);
   if (!alert || alert.testMode) return null;
-  return Date.parse(alert.startedAt) + MAX_MUTE_DURATION_MS;
+  return Date.parse(alert.startedAt) + DELIVERY_LIFETIME_MS;
 }
 
 function createConfiguration(stores) {

@@ -18,7 +18,7 @@ function createSosContent({ contactCount, t }) {
 }
 
 /**
- * Keeps the SOS notification, the periodic wake-up and the power button service in line with
+ * Synchronises the SOS notification, the periodic wake-up and the power button service with
  * the stores. `applyTriggers()` resolves once the device store shows which triggers are running.
  */
 export function createTriggerSync({ services, stores, i18n, deviceMonitor }) {

@@ -2,23 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, useSnackbar } from "~/components";
+import { Button } from "~/components";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 import { describePhotoMail } from "~/photoMail/describePhotoMail";
 import { spacing } from "~/theme";
 
-/** The ways to get an unsent photo out: Sign in or Retry after a failure, and Share. */
+/** The actions for an unsent photo: Sign in or Retry after a failure, and Share. */
 export function PhotoRecoveryActions({ entry, size }) {
   const { t } = useTranslation("photoMail");
   const navigation = useNavigation();
   const { services, photoMail } = useRuntime();
-  const { showSnackbar } = useSnackbar();
+  const reportError = useErrorSnackbar(t("shareFailed"));
   const { isFailed, needsSignIn } = describePhotoMail(entry);
 
   function sharePhoto() {
-    services.photos
-      .share(entry.fileName)
-      .catch(() => showSnackbar({ message: t("shareFailed") }));
+    services.photos.share(entry.fileName).catch(reportError);
   }
 
   const retryProps = needsSignIn

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Banner, Card, ListRow, Section, SwitchRow } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 import { useTriggers } from "~/hooks/useTriggers";
 
@@ -10,6 +11,7 @@ export function TriggerSettings() {
   const { t } = useTranslation("triggers");
   const { deviceMonitor, services } = useRuntime();
   const navigation = useNavigation();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const { triggers, setTriggerEnabled } = useTriggers();
   const permission = useAppStore(
     "device",
@@ -23,13 +25,14 @@ export function TriggerSettings() {
   const hasPowerButton = services.powerButton.isAvailable;
 
   const requestNotifications = () =>
-    deviceMonitor.requestPermission("notifications");
+    deviceMonitor.requestPermission("notifications").catch(reportError);
   const openPowerButton = () => navigation.navigate("PowerButton");
 
   function toggleNotification(isEnabled) {
     setTriggerEnabled("notification", isEnabled);
-    if (isEnabled && ["undetermined", "denied"].includes(permission))
+    if (isEnabled && ["undetermined", "denied"].includes(permission)) {
       requestNotifications();
+    }
   }
 
   function togglePower(isEnabled) {

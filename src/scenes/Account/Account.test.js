@@ -1,12 +1,9 @@
 import { act, screen, userEvent, within } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 const confirmDialog = (name) =>
   userEvent.press(
     within(screen.getByTestId("confirm-dialog")).getByRole("button", { name }),
@@ -20,7 +17,6 @@ async function startCheckIn(app) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it("says how many contacts lose email alerts before signing out", async () => {
   await openAccount({ contacts: Object.values(CONTACTS) });
@@ -83,6 +79,15 @@ it("offers sign-in for a revoked session", async () => {
   await pressButton("Sign in");
 
   expect(app.getRouteName()).toBe("SignIn");
+});
+
+it("clears a revoked session on Stay signed out", async () => {
+  const app = await openAccount();
+  await act(async () => app.stores.account.setState({ isRevoked: true }));
+
+  await pressButton("Stay signed out");
+
+  expect(screen.getByText("Not signed in")).toBeOnTheScreen();
 });
 
 it.each(["Sign out", "Delete account"])(

@@ -1,25 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog, useSnackbar } from "~/components";
+import { ConfirmDialog } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
-import { useRuntime } from "~/hooks/useRuntime";
 
 const countEmailContacts = ({ contacts }) =>
   contacts.filter((contact) => contact.viaEmail).length;
 
-export function SignOutDialog({ onDismiss }) {
+export function SignOutDialog({ onConfirm, onDismiss }) {
   const { t } = useTranslation("account");
-  const { account } = useRuntime();
-  const { showSnackbar } = useSnackbar();
   const emailContactCount = useAppStore("contacts", countEmailContacts);
-
-  function signOut() {
-    onDismiss();
-    account
-      .signOut()
-      .catch(() => showSnackbar({ message: t("signOut.error") }));
-  }
-
   return (
     <ConfirmDialog
       isVisible
@@ -27,7 +16,7 @@ export function SignOutDialog({ onDismiss }) {
       title={t("signOut.title")}
       message={t("signOut.message", { count: emailContactCount })}
       confirmLabel={t("signOut.action")}
-      onConfirm={signOut}
+      onConfirm={onConfirm}
       onDismiss={onDismiss}
     />
   );

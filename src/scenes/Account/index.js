@@ -6,6 +6,8 @@ import { isSignedIn } from "~/account/isSignedIn";
 import { isRunning, selectBlockingCheckIn } from "~/checkIn/selectors";
 import { Banner, Button, Screen } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
+import { useRuntime } from "~/hooks/useRuntime";
 
 import { DeleteAccountDialog } from "./DeleteAccountDialog";
 import { FeatureList } from "./FeatureList";
@@ -15,6 +17,8 @@ import { SignOutDialog } from "./SignOutDialog";
 export function Account() {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
+  const { account } = useRuntime();
+  const reportError = useErrorSnackbar(t("signOut.error"));
   const accountState = useAppStore("account");
   // Without the session, the app could not cancel the timer's scheduled email.
   const blockingCheckIn = useAppStore("outbox", selectBlockingCheckIn);
@@ -22,6 +26,11 @@ export function Account() {
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
   const hasSession = isSignedIn(accountState);
+
+  function signOut() {
+    closeDialog();
+    account.signOut().catch(reportError);
+  }
 
   const footer = (
     <>
@@ -32,7 +41,16 @@ export function Account() {
           onPress={() => navigation.navigate("SignIn")}
         />
       )}
-      {accountState.email !== null && (
+      {accountState.isRevoked && (
+        <Button
+          variant="text"
+          size="compact"
+          label={t("revoked.dismiss")}
+          isDisabled={isBlocked}
+          onPress={signOut}
+        />
+      )}
+      {hasSession && (
         <Button
           variant="outlined"
           icon="logout"
@@ -69,7 +87,9 @@ export function Account() {
         />
       )}
       <FeatureList />
-      {dialogName === "signOut" && <SignOutDialog onDismiss={closeDialog} />}
+      {dialogName === "signOut" && (
+        <SignOutDialog onConfirm={signOut} onDismiss={closeDialog} />
+      )}
       {dialogName === "deleteAccount" && (
         <DeleteAccountDialog onDismiss={closeDialog} />
       )}

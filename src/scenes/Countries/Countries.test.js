@@ -13,7 +13,7 @@ const getListedIds = () =>
     .queryAllByTestId(/^country-[A-Z]{2}$/)
     .map(({ props }) => props.testID);
 
-async function searchFor(text, expectedCode) {
+async function searchCountry(text, expectedCode) {
   await userEvent.paste(screen.getByLabelText("Search countries"), text);
   await waitFor(() =>
     expect(getListedIds()[0]).toBe(`country-${expectedCode}`),
@@ -25,7 +25,7 @@ describe("Countries", () => {
   it('lists Japan with its three numbers for "jap"', async () => {
     await renderApp({ route: "Countries" });
 
-    const card = await searchFor("jap", "JP");
+    const card = await searchCountry("jap", "JP");
 
     expect(card.getByText("Japan")).toBeOnTheScreen();
     expect(
@@ -58,7 +58,7 @@ describe("Countries", () => {
     ["australia", "AU", "000"],
   ])("dials the fire number of %s", async (query, code, expectedNumber) => {
     const app = await renderApp({ route: "Countries" });
-    const card = await searchFor(query, code);
+    const card = await searchCountry(query, code);
 
     await userEvent.press(card.getByRole("button", { name: /^Fire/ }));
 
@@ -67,7 +67,7 @@ describe("Countries", () => {
 
   it("offers the number to copy on a device that cannot call", async () => {
     const app = await renderApp({ route: "Countries", canDial: false });
-    const card = await searchFor("japan", "JP");
+    const card = await searchCountry("japan", "JP");
 
     await userEvent.press(card.getByRole("button", { name: /^Police/ }));
     expect(await screen.findByText("Call 110 from a phone")).toBeOnTheScreen();
@@ -78,7 +78,7 @@ describe("Countries", () => {
 
   it("says that a number is unknown and dials 112 instead", async () => {
     const app = await renderApp({ route: "Countries" });
-    const card = await searchFor("tokelau", "TK");
+    const card = await searchCountry("tokelau", "TK");
 
     await userEvent.press(
       card.getByRole("button", { name: "Ambulance, no number known, try 112" }),
@@ -105,7 +105,7 @@ describe("Countries", () => {
 
   it("opens a country's detail", async () => {
     const app = await renderApp({ route: "Countries" });
-    const card = await searchFor("kenya", "KE");
+    const card = await searchCountry("kenya", "KE");
 
     await userEvent.press(card.getByRole("button", { name: "Kenya" }));
 

@@ -1,18 +1,18 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { POSITIONS } from "../../../dev/sampleData";
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 const openCountry = (code, options) =>
   renderApp({ route: "CountryDetail", params: { code }, ...options });
 
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
-
 async function travelTo(app, position) {
   await app.setPhoneState({ position });
   await act(() => app.locator.refreshLocation());
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 describe("CountryDetail", () => {
   it("dials an alternate number", async () => {

@@ -2,6 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, useSnackbar } from "~/components";
+import { formatPhoneNumber } from "~/contacts/formatPhoneNumber";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { usePlayingSoundName } from "~/hooks/usePlayingSoundName";
 import { useRuntime } from "~/hooks/useRuntime";
 import { spacing } from "~/theme";
@@ -10,6 +12,7 @@ export function AlertActions({ senderPhone, mapLink }) {
   const { t } = useTranslation("sound");
   const { sharing, sound, telephony } = useRuntime().services;
   const { showSnackbar } = useSnackbar();
+  const reportMapError = useErrorSnackbar(t("incoming.mapFailed"));
   const isSounding = usePlayingSoundName() !== null;
 
   async function callSender() {
@@ -17,18 +20,16 @@ export function AlertActions({ senderPhone, mapLink }) {
     const isDialled = await telephony.dial(senderPhone);
     if (!isDialled) {
       showSnackbar({
-        message: t("incoming.callFailed", { phone: senderPhone }),
+        message: t("incoming.callFailed", {
+          phone: formatPhoneNumber(senderPhone),
+        }),
       });
     }
   }
 
   async function openMap() {
     await sound.stop();
-    try {
-      await sharing.openUrl(mapLink);
-    } catch {
-      showSnackbar({ message: t("incoming.mapFailed") });
-    }
+    await sharing.openUrl(mapLink).catch(reportMapError);
   }
 
   const linkProps = {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 const MAP_LINK = "https://maps.google.com/?q=35.68124,139.76713";
@@ -9,8 +10,6 @@ const ALERT_TEXT = {
   text: `I need help. ${MAP_LINK}\n#SOSSIREN#`,
 };
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 const receiveText = (app, fields) =>
   act(async () => app.phone.receiveText({ ...ALERT_TEXT, ...fields }));
 
@@ -79,7 +78,7 @@ it("gives the number on a device that cannot call", async () => {
   await pressButton("Call");
 
   expect(
-    screen.getByText(/Dial \+33639980001 on another phone/),
+    screen.getByText(/Dial \+33 6 39 98 00 01 on another phone/),
   ).toBeOnTheScreen();
 });
 

@@ -31,7 +31,7 @@ export function IncomingAlert() {
 
   const { senderName, senderPhone, text, receivedAt } = incomingAlert;
   const { body, mapLink } = parseAlertText(text, keyword);
-  // An alphanumeric sender has a name of its own choice, and no number.
+  // An alphanumeric sender id has an unverified `senderName` and no `senderPhone`.
   const isContact = Boolean(senderName && senderPhone);
   const phoneLabel = senderPhone && formatPhoneNumber(senderPhone);
   const sender = senderName ?? phoneLabel;

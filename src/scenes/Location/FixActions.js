@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, useSnackbar } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 import { formatZonedTime } from "~/i18n/formatTime";
 import { createMapLink } from "~/location/mapLink";
@@ -15,6 +16,7 @@ export function FixActions({ fix }) {
   const { t, i18n } = useTranslation("location");
   const { services, stores, locator } = useRuntime();
   const { showSnackbar } = useSnackbar();
+  const reportError = useErrorSnackbar(t("share.failed"));
   const isLocating = useAppStore("device", (state) => state.isLocating);
   const { height, fontScale } = useWindowDimensions();
   const isRow = height < MIN_STACKED_HEIGHT && fontScale <= 1;
@@ -44,7 +46,7 @@ export function FixActions({ fix }) {
         label={t(isRow ? "common:share" : "share.action")}
         aria-label={t("share.action")}
         style={buttonStyle}
-        onPress={shareLocation}
+        onPress={() => shareLocation().catch(reportError)}
       />
       <Button
         variant="outlined"

@@ -13,22 +13,22 @@ export function FixNotice({ fix, nowMs }) {
   const isOnline = useAppStore("device", (state) => state.isOnline);
   const accessProblem = useAccessProblem();
 
-  const isApproximate = fix.source === "ip";
-  const message = isApproximate
-    ? t("notice.approximateMessage")
-    : t("notice.takenAt", { time: formatDateTime(fix.takenAt, i18n.language) });
-
-  if (accessProblem) {
-    return <Banner tone="warning" {...accessProblem} message={message} />;
-  }
-  if (isApproximate) {
+  if (fix.source === "ip") {
     return (
       <Banner
         tone="warning"
         title={t("notice.approximate")}
-        message={message}
+        message={t("notice.approximateMessage")}
+        action={accessProblem?.action}
       />
     );
+  }
+
+  const message = t("notice.takenAt", {
+    time: formatDateTime(fix.takenAt, i18n.language),
+  });
+  if (accessProblem) {
+    return <Banner tone="warning" {...accessProblem} message={message} />;
   }
   if (!isOnline) {
     return (

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { POSITIONS } from "../../../dev/sampleData";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 const FIX_TIMEOUT_MS = 30_000;
@@ -10,11 +11,15 @@ const CACHED_FIX = {
   takenAt: "2027-01-10T17:30:00.000Z",
 };
 
+const IP_LOCATION = {
+  lat: 48.85,
+  lon: 2.35,
+  accuracyM: 20_000,
+  countryCode: "FR",
+  utcOffsetMinutes: 60,
+};
+
 const openLocation = (options) => renderApp({ route: "Location", ...options });
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-10T20:47:00Z") }));
 
@@ -113,15 +118,7 @@ describe("Location", () => {
   it("labels a location from the IP address as approximate, also when shared", async () => {
     const app = await openLocation({
       position: null,
-      apiSwitches: {
-        ipLocation: {
-          lat: 48.85,
-          lon: 2.35,
-          accuracyM: 20_000,
-          countryCode: "FR",
-          utcOffsetMinutes: 60,
-        },
-      },
+      apiSwitches: { ipLocation: IP_LOCATION },
     });
 
     await pressButton("Share location");
@@ -130,6 +127,31 @@ describe("Location", () => {
     expect(app.phone.getState().sharedTexts[0]).toMatch(
       /^My approximate location/,
     );
+  });
+
+  it("keeps the approximate label beside the request for the permission", async () => {
+    await openLocation({
+      permissions: { location: "denied" },
+      apiSwitches: { ipLocation: IP_LOCATION },
+    });
+
+    expect(screen.getByText("Approximate location")).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: "Allow location" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows an IP location without an accuracy or a UTC offset", async () => {
+    await openLocation({
+      platform: "android",
+      position: null,
+      apiSwitches: {
+        ipLocation: { ...IP_LOCATION, accuracyM: null, utcOffsetMinutes: null },
+      },
+    });
+
+    expect(screen.getByText("Approximate location")).toBeOnTheScreen();
+    expect(screen.getByText("Unknown")).toBeOnTheScreen();
   });
 
   it("offers to try again when the search times out", async () => {

@@ -1,20 +1,25 @@
 import { useTranslation } from "react-i18next";
 
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
-/** Returns `{ icon, title, message, action }` for what keeps the phone from locating, or null. */
+/** Returns `{ icon, title, message, action }` for a missing permission or a disabled location service, or null. */
 export function useAccessProblem() {
   const { t } = useTranslation("location");
   const { services, deviceMonitor } = useRuntime();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const { permissions, isLocationServiceEnabled, isLoaded } =
     useAppStore("device");
 
-  const createProblem = (name, icon, onPress) => ({
+  const createProblem = (name, icon, resolveProblem) => ({
     icon,
     title: t(`${name}.title`),
     message: t(`${name}.message`),
-    action: { label: t(`${name}.action`), onPress },
+    action: {
+      label: t(`${name}.action`),
+      onPress: () => resolveProblem().catch(reportError),
+    },
   });
 
   if (!isLoaded) return null;

@@ -5,7 +5,7 @@ import { Screen } from "~/components";
 import { OutboxButton } from "./OutboxButton";
 import { UnsentBanner } from "./UnsentBanner";
 
-/** The frame of every step before a photo exists. */
+/** The layout of the steps that precede a capture. */
 export function CaptureScreen({ children, ...props }) {
   const { t } = useTranslation("photoMail");
   return (

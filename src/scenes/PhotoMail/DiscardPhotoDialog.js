@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "~/components";
 
-/** Opens when the screen is about to be removed. */
-export function DiscardPhotoDialog({ onDiscard }) {
+/** Opens when the screen is about to be removed, unless `isSaving`: the save is reading the file. */
+export function DiscardPhotoDialog({ isSaving, onDiscard }) {
   const { t } = useTranslation("photoMail");
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(true, ({ data }) => {
+    if (!isSaving) setBlockedAction(data.action);
+  });
 
   function discardPhoto() {
     setBlockedAction(null);

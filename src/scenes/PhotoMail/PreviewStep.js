@@ -91,7 +91,10 @@ export function PreviewStep({ photo, onRetake, onQueued }) {
         />
       </PhotoFrame>
       <RecipientsCard lineCount={3} />
-      <DiscardPhotoDialog onDiscard={deleteCapture} />
+      <DiscardPhotoDialog
+        isSaving={saveState === "saving"}
+        onDiscard={deleteCapture}
+      />
     </Screen>
   );
 }

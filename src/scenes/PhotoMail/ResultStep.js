@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button, Card, EmptyState, ListRow, Screen } from "~/components";
 import { PhotoRecoveryActions } from "~/containers/PhotoRecoveryActions";
@@ -55,6 +56,7 @@ export function ResultStep({ entry, onTakeAnother }) {
         isLoading={status === "sending"}
         title={title}
         message={t(messageKey)}
+        style={styles.summary}
       />
       <Card>
         {addresses.map((address) => (
@@ -64,3 +66,7 @@ export function ResultStep({ entry, onTakeAnother }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: 0 },
+});

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { isSignedIn } from "~/account/isSignedIn";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import { BlockedStep } from "./BlockedStep";
@@ -13,8 +15,10 @@ import { ResultStep } from "./ResultStep";
 const INITIAL_CAMERA_OPTIONS = { facing: "back", isFlashOn: false };
 
 export function PhotoMail() {
+  const { t } = useTranslation("readiness");
   const navigation = useNavigation();
   const { deviceMonitor } = useRuntime();
+  const reportError = useErrorSnackbar(t("settingsFailed"));
   const hasSession = useAppStore("account", isSignedIn);
   const permission = useAppStore("device", (state) => state.permissions.camera);
   const [cameraOptions, setCameraOptions] = useState(INITIAL_CAMERA_OPTIONS);
@@ -27,7 +31,7 @@ export function PhotoMail() {
     setPhoto(null);
   }
 
-  // A photo comes before every precondition, so that losing one never drops it.
+  // Checked before the session and the permission, so that losing either keeps the photo.
   if (photo) {
     return (
       <PreviewStep
@@ -60,7 +64,9 @@ export function PhotoMail() {
         icon={
           reason === "undetermined" ? "camera-outline" : "camera-lock-outline"
         }
-        onResolve={() => deviceMonitor.requestPermission("camera")}
+        onResolve={() =>
+          deviceMonitor.requestPermission("camera").catch(reportError)
+        }
       />
     );
   }

@@ -1,11 +1,7 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
-
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 
 async function openWithPhoto(options) {
   const app = await renderApp({
@@ -21,7 +17,6 @@ async function openWithPhoto(options) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it("explains an empty list", async () => {
   await renderApp({ route: "PhotoOutbox" });

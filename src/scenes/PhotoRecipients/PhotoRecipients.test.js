@@ -1,10 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 const getField = () => screen.getByLabelText("Add an email address");
 const getRecipients = (app) => app.stores.settings.getState().photoRecipients;
 const openRecipients = (photoRecipients, options) =>
@@ -15,7 +14,6 @@ const openRecipients = (photoRecipients, options) =>
   });
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it("adds one address after another", async () => {
   const app = await openRecipients([]);

@@ -2,11 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
 export function ServiceStatus() {
   const { t } = useTranslation("triggers");
   const { deviceMonitor, services } = useRuntime();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const { isPowerButtonRunning, permissions } = useAppStore("device");
 
   async function requestBackgroundLocation() {
@@ -33,7 +35,8 @@ export function ServiceStatus() {
           message={t("power.stoppedMessage")}
           action={{
             label: t("common:openSettings"),
-            onPress: () => services.restrictions.openSettings("battery"),
+            onPress: () =>
+              services.restrictions.openSettings("battery").catch(reportError),
           }}
         />
       )}
@@ -48,7 +51,7 @@ export function ServiceStatus() {
                 ? "common:openSettings"
                 : "common:allow",
             ),
-            onPress: requestBackgroundLocation,
+            onPress: () => requestBackgroundLocation().catch(reportError),
           }}
         />
       )}

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, Card, ListRow, Screen } from "~/components";
+import { Button, Card, ListRow, Screen } from "~/components";
 import { useTriggers } from "~/hooks/useTriggers";
 
+import { PracticeButton } from "./PracticeButton";
 import { ServiceStatus } from "./ServiceStatus";
 import { SystemCallCheck } from "./SystemCallCheck";
 
-export function PowerButton({ navigation }) {
+export function PowerButton() {
   const { t } = useTranslation("triggers");
   const { triggers, setTriggerEnabled } = useTriggers();
   // Not stored: the system setting can change between visits.
@@ -31,19 +32,9 @@ export function PowerButton({ navigation }) {
       title={t("power.title")}
       footer={
         <>
-          {isCallMandatory && (
-            <Banner
-              tone="error"
-              title={t("power.advice.title")}
-              message={t("power.advice.message")}
-            />
-          )}
           {triggers.power && !isCallMandatory && (
-            <Button
-              label={t("power.practise")}
-              hint={t("power.practiseHint")}
-              isDisabled={systemCallStatus !== "disabled"}
-              onPress={() => navigation.navigate("PowerPractice")}
+            <PracticeButton
+              isSystemCallDisabled={systemCallStatus === "disabled"}
             />
           )}
           {toggleButton}

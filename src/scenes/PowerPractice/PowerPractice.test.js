@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function pressPowerButton(app, pressCount) {
   return act(async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card, RadioRow, Section, Text } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import { SirenStatus } from "./SirenStatus";
@@ -16,6 +17,7 @@ const SENDER_ICONS = {
 export function ReceiverSettings() {
   const { t } = useTranslation("sound");
   const { deviceMonitor, stores } = useRuntime();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const senders = useAppStore("settings", (state) => state.remoteSirenSenders);
   const smsStatus = useAppStore(
     "device",
@@ -29,7 +31,7 @@ export function ReceiverSettings() {
       remoteSirenSenders !== "off" &&
       ["undetermined", "denied"].includes(smsStatus)
     ) {
-      deviceMonitor.requestPermission("receiveSms");
+      deviceMonitor.requestPermission("receiveSms").catch(reportError);
     }
   }
 

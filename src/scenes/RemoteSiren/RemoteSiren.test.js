@@ -1,14 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
+import { pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 const ENABLED = { remoteSirenSenders: "contacts" };
 const CONTACT_PHONE = "0639980001";
 const STRANGER_PHONE = "+33639980009";
 
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const selectOption = (name) =>
+  act(async () => fireEvent.press(screen.getByRole("radio", { name })));
 const typeKeyword = (text) =>
   act(async () =>
     fireEvent.changeText(screen.getByLabelText("Siren keyword"), text),
@@ -35,7 +36,7 @@ describe("senders", () => {
     "with %s kept over a restart, a text from %s plays %s",
     async (option, phone, expectedSound) => {
       const app = await renderRemoteSiren();
-      await pressControl("radio", new RegExp(option));
+      await selectOption(new RegExp(option));
       await app.restart();
 
       await act(async () =>
@@ -52,7 +53,7 @@ describe("senders", () => {
     });
     expect(app.phone.getState().permissionRequests).toEqual([]);
 
-    await pressControl("radio", /Anyone/);
+    await selectOption(/Anyone/);
 
     expect(app.phone.getState().permissionRequests).toEqual(["receiveSms"]);
     expect(screen.getByText("Remote siren is on")).toBeOnTheScreen();
@@ -64,7 +65,7 @@ describe("senders", () => {
       permissionAnswer: "blocked",
     });
 
-    await pressControl("radio", /Anyone/);
+    await selectOption(/Anyone/);
 
     expect(screen.getByText("The siren can't sound yet")).toBeOnTheScreen();
     expect(screen.getByText(/Allow restricted settings/)).toBeOnTheScreen();
@@ -79,7 +80,7 @@ describe("senders", () => {
   ])("links %j to its system page", async (phoneState, name, expectedPage) => {
     const app = await renderRemoteSiren({ settings: ENABLED, ...phoneState });
 
-    await pressControl("button", name);
+    await pressButton(name);
 
     expect(app.phone.getState().openedSettings).toEqual([expectedPage]);
   });
@@ -90,7 +91,7 @@ describe("senders", () => {
       contacts: [CONTACTS.emailOnly],
     });
 
-    await pressControl("button", "Add");
+    await pressButton("Add");
 
     expect(app.getRouteName()).toBe("ContactForm");
   });
@@ -99,10 +100,10 @@ describe("senders", () => {
 it("plays the sound test only after a warning", async () => {
   const app = await renderRemoteSiren();
 
-  await pressControl("button", /Test the sound/);
+  await pressButton(/Test the sound/);
   expect(app.phone.getState().playingSound).toBeNull();
 
-  await pressControl("button", "Start siren");
+  await pressButton("Start siren");
   expect(app.phone.getState().playingSound).toBe("siren");
 });
 
@@ -110,7 +111,7 @@ describe("keyword", () => {
   it("is normalised, and reaches the receiver after a restart", async () => {
     const app = await renderRemoteSiren();
     await typeKeyword(" #wake maya# ");
-    await pressControl("button", "Save keyword");
+    await pressButton("Save keyword");
 
     await app.restart();
 
@@ -124,7 +125,7 @@ describe("keyword", () => {
     const app = await renderRemoteSiren();
 
     await typeKeyword(text);
-    await pressControl("button", "Save keyword");
+    await pressButton("Save keyword");
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
     expect(app.stores.settings.getState().sirenKeyword).toBe("#SOSSIREN#");
@@ -135,8 +136,8 @@ describe("keyword", () => {
       settings: { sirenKeyword: "#WAKEMAYA#" },
     });
 
-    await pressControl("button", "Use the standard keyword");
-    await pressControl("button", "Save keyword");
+    await pressButton("Use the standard keyword");
+    await pressButton("Save keyword");
 
     expect(app.stores.settings.getState().sirenKeyword).toBe("#SOSSIREN#");
   });
@@ -145,7 +146,7 @@ describe("keyword", () => {
     await renderRemoteSiren();
     await typeKeyword("#WAKEMAYA#");
 
-    await pressControl("button", "Back");
+    await pressButton("Back");
 
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
@@ -155,7 +156,7 @@ describe("keyword", () => {
       settings: { sirenKeyword: "#WAKEMAYA#" },
     });
 
-    await pressControl("button", /Share set-up steps/);
+    await pressButton(/Share set-up steps/);
 
     expect(app.phone.getState().sharedTexts).toEqual([
       expect.stringContaining("# W A K E M A Y A #"),
@@ -168,7 +169,7 @@ describe("keyword", () => {
       contacts: [CONTACTS.withSiren],
     });
     await typeKeyword("#WAKEMAYA#");
-    await pressControl("button", "Save keyword");
+    await pressButton("Save keyword");
 
     await act(() => app.engine.startAlert({ trigger: "button" }));
     await act(() => jest.advanceTimersByTimeAsync(6000));

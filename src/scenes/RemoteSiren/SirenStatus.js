@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "~/components";
+import { RestrictedSettingsHint } from "~/containers/RestrictedSettingsHint";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 import { listRemoteSirenProblems } from "~/remoteSiren/listRemoteSirenProblems";
 
@@ -12,6 +14,7 @@ export function SirenStatus({ senders }) {
   const { t } = useTranslation("sound");
   const { deviceMonitor, services } = useRuntime();
   const navigation = useNavigation();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const { contacts } = useAppStore("contacts");
   const { permissions, restrictions } = useAppStore("device");
   const problems = listRemoteSirenProblems({
@@ -31,7 +34,8 @@ export function SirenStatus({ senders }) {
     if (problem in restrictions) {
       return {
         label: t("remote.change"),
-        onPress: () => services.restrictions.openSettings(problem),
+        onPress: () =>
+          services.restrictions.openSettings(problem).catch(reportError),
       };
     }
     return {
@@ -40,7 +44,8 @@ export function SirenStatus({ senders }) {
           ? "common:openSettings"
           : "common:allow",
       ),
-      onPress: () => deviceMonitor.requestPermission(problem),
+      onPress: () =>
+        deviceMonitor.requestPermission(problem).catch(reportError),
     };
   }
 
@@ -65,16 +70,7 @@ export function SirenStatus({ senders }) {
           action={createAction(problem)}
         />
       ))}
-      {["denied", "blocked"].includes(permissions.receiveSms) && (
-        <Banner
-          title={t("remote.restrictedTitle")}
-          message={t("remote.restrictedMessage")}
-          action={{
-            label: t("remote.appInfo"),
-            onPress: () => services.permissions.openSettings(),
-          }}
-        />
-      )}
+      <RestrictedSettingsHint permissionName="receiveSms" />
     </>
   );
 }

@@ -16,6 +16,7 @@ import {
   useSnackbar,
 } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 import { createSirenInstructions } from "~/remoteSiren/createSirenInstructions";
 import {
@@ -34,6 +35,7 @@ export function RemoteSiren() {
   const { t } = useTranslation("sound");
   const { services, stores } = useRuntime();
   const { showSnackbar } = useSnackbar();
+  const reportError = useErrorSnackbar(t("remote.shareFailed"));
   const keyword = useAppStore("settings", (state) => state.sirenKeyword);
   const { control, formState, handleSubmit, reset, setValue } = useForm({
     resolver,
@@ -107,7 +109,9 @@ export function RemoteSiren() {
           title={t("remote.shareTitle")}
           subtitle={t("remote.shareSubtitle")}
           onPress={() =>
-            services.sharing.shareText(createSirenInstructions({ keyword, t }))
+            services.sharing
+              .shareText(createSirenInstructions({ keyword, t }))
+              .catch(reportError)
           }
         />
       </Card>

@@ -5,13 +5,9 @@ import {
   userEvent,
 } from "@testing-library/react-native";
 
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
 const pasteText = (label, text) =>
   userEvent.paste(screen.getByLabelText(label), text);
 
@@ -26,7 +22,6 @@ const findRequests = (app, route) =>
   app.phone.api.requests.filter((request) => request.route === route);
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe("email step", () => {
   it("requests the code for the normalised address", async () => {

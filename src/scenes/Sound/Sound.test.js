@@ -1,14 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 const SAMPLE_INTERVAL_MS = 100;
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const renderSiren = (options) =>
   renderApp({ route: "Sound", params: { name: "siren" }, ...options });
 
