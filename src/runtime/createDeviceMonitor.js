@@ -1,3 +1,5 @@
+import { shallow } from "zustand/shallow";
+
 import { logError } from "./logError";
 
 const PERMISSION_NAMES = [
@@ -12,12 +14,18 @@ const PERMISSION_NAMES = [
 
 /** Mirrors the phone's state into the device store. */
 export function createDeviceMonitor({ services, stores }) {
-  const { setState } = stores.device;
+  const { getState } = stores.device;
+
+  // Every change of a store runs the scheduler's tasks, and most queries repeat their last answer.
+  function setState(changes) {
+    const hasChanged = Object.entries(changes).some(
+      ([key, value]) => !shallow(getState()[key], value),
+    );
+    if (hasChanged) stores.device.setState(changes);
+  }
 
   function storePermission(name, status) {
-    setState(({ permissions }) => ({
-      permissions: { ...permissions, [name]: status },
-    }));
+    setState({ permissions: { ...getState().permissions, [name]: status } });
   }
 
   async function refreshTelephony() {
