@@ -62,6 +62,15 @@ test("camera and preview", async ({ app, capture, page, t }) => {
   await capture("photo-mail-discard");
 });
 
+test("upload in progress", async ({ app, capture, page, t }) => {
+  await app.open({ ...CAMERA_OPTIONS, apiSwitches: { mode: "hang" } });
+  await createEmailSteps({ page, t }).sendPhoto();
+  await expect(
+    page.getByText(t("photoMail:status.sending.message")),
+  ).toBeVisible();
+  await capture("photo-mail-sending");
+});
+
 test("results and outbox", async ({ app, capture, page, t }) => {
   test.slow();
   const { getButton, sendPhoto } = createEmailSteps({ page, t });
@@ -86,10 +95,7 @@ test("results and outbox", async ({ app, capture, page, t }) => {
   await app.callPhone("api.releaseMails");
   await captureStatus("partial");
 
-  await sendAnotherPhoto({ mode: "hang" });
-  await captureStatus("sending");
-
-  await sendAnotherPhoto({ mode: "normal", isQuotaExceeded: true });
+  await sendAnotherPhoto({ isQuotaExceeded: true });
   await captureStatus("failed");
 
   await sendAnotherPhoto({ mode: "unavailable", isQuotaExceeded: false });

@@ -68,7 +68,7 @@ describe("CountryDetail", () => {
   it("replaces the current country with one from the picker", async () => {
     await openCountry("FR");
 
-    await pressButton("I’m in another country");
+    await pressButton("I'm in another country");
     await userEvent.paste(screen.getByLabelText("Search countries"), "swiz");
     await userEvent.press(
       await screen.findByRole("radio", { name: "Switzerland" }),
