@@ -9,11 +9,8 @@ export const getContacts = (app) => app.stores.contacts.getState().contacts;
 export const fillField = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
-/** Returns the SMS texts that were sent directly (Android) or opened in the composer (iOS). */
-export function getOutgoingTexts(app) {
-  const { sentTexts, composerCalls } = app.phone.getState();
-  return [...sentTexts, ...composerCalls].map(({ text }) => text);
-}
+export const getSentTexts = (app) =>
+  app.phone.getState().sentTexts.map(({ text }) => text);
 
 /** Starts an alert and passes the default countdown. It needs jest.useFakeTimers(). */
 export async function sendAlert(app) {

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, Icon, ListRow } from "~/components";
-import { breakpoints, spacing } from "~/theme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
+import { spacing } from "~/theme";
 
 export function PermissionRow({ name, icon, status, onRequest }) {
   const { t } = useTranslation("onboarding");
-  const isStacked =
-    useWindowDimensions().fontScale > breakpoints.largeFontScale;
+  const isStacked = useIsLargeText();
   const title = t(`permissions.${name}.title`);
   const rowProps = { icon, title, subtitle: t(`permissions.${name}.subtitle`) };
 

@@ -9,7 +9,7 @@ import { CONTACTS, POSITIONS } from "../../../dev/sampleData";
 import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 import {
-  getOutgoingTexts,
+  getSentTexts,
   getSwitch,
   sendAlert,
 } from "../../../dev/testing/settingsSteps";
@@ -46,10 +46,10 @@ describe("countdown", () => {
 
     await act(() => app.engine.startAlert({ trigger: "button" }));
     await advanceTime(8900);
-    expect(getOutgoingTexts(app)).toHaveLength(0);
+    expect(getSentTexts(app)).toHaveLength(0);
     await advanceTime(200);
 
-    expect(getOutgoingTexts(app)).toHaveLength(1);
+    expect(getSentTexts(app)).toHaveLength(1);
   });
 
   it("says that 0 s leaves no time to cancel", async () => {
@@ -83,9 +83,7 @@ describe("test mode", () => {
 
     await sendAlert(app);
 
-    expect(getOutgoingTexts(app)).toEqual([
-      expect.stringMatching(/^TEST [-–] /),
-    ]);
+    expect(getSentTexts(app)).toEqual([expect.stringMatching(/^TEST [-–] /)]);
   });
 
   it("turns off at the time that it states", async () => {
@@ -123,7 +121,7 @@ describe("location updates", () => {
       await app.setPhoneState({ position: { ...POSITIONS.lyon, lat: 45.78 } });
       await advanceTime(3 * 60_000);
 
-      expect(getOutgoingTexts(app)).toHaveLength(expectedCount);
+      expect(getSentTexts(app)).toHaveLength(expectedCount);
     },
   );
 
@@ -188,7 +186,7 @@ describe("language", () => {
     expect(screen.getByRole("heading", { name: "Réglages" })).toBeOnTheScreen();
     await sendAlert(app);
 
-    expect(getOutgoingTexts(app)).toEqual([
+    expect(getSentTexts(app)).toEqual([
       expect.stringMatching(/^J'ai besoin d'aide/),
     ]);
   });

@@ -3,10 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { CONTACTS } from "../../../dev/sampleData";
 import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
-import {
-  getOutgoingTexts,
-  sendAlert,
-} from "../../../dev/testing/settingsSteps";
+import { getSentTexts, sendAlert } from "../../../dev/testing/settingsSteps";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -75,7 +72,7 @@ it("needs at least one recipient", async () => {
   await sendTest();
 
   expect(screen.getByText("Choose at least one contact.")).toBeOnTheScreen();
-  expect(getOutgoingTexts(app)).toEqual([]);
+  expect(getSentTexts(app)).toEqual([]);
 });
 
 it("is refused during a real alert", async () => {
@@ -88,7 +85,7 @@ it("is refused during a real alert", async () => {
   expect(
     screen.getByText("An alert is in progress. End it before you send a test."),
   ).toBeOnTheScreen();
-  expect(getOutgoingTexts(app)).toHaveLength(1);
+  expect(getSentTexts(app)).toHaveLength(1);
 });
 
 it("leads to the contact form when there are no contacts", async () => {
