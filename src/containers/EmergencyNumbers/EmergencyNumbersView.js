@@ -7,6 +7,7 @@ import { CountryFlag } from "~/containers/CountryFlag";
 import { getCountry, getCountryName } from "~/countries/countries";
 import { describeCountrySource } from "~/countries/describeCountrySource";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { sizes, spacing } from "~/theme";
 
 /**
@@ -20,6 +21,7 @@ export function EmergencyNumbersView({
 }) {
   const { t, i18n } = useTranslation("countries");
   const { currentCountry, nowMs } = useCurrentCountry();
+  const isLargeText = useIsLargeText();
   const code = currentCountry?.code ?? null;
   const isAlert = variant === "alert";
 
@@ -68,9 +70,10 @@ export function EmergencyNumbersView({
         ) : (
           <View style={styles.heading}>{heading}</View>
         )}
-        {headerAction}
+        {!isLargeText && headerAction}
       </View>
       <CallButtons country={getCountry(code)} isLarge={isAlert} />
+      {isLargeText && headerAction}
     </Card>
   );
 }
