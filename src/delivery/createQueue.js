@@ -5,6 +5,7 @@ import { createSmsSender } from "./createSmsSender";
 import {
   DELIVERY_LIFETIME_MS,
   hasSameDestination,
+  isDirectSms,
   isPending,
 } from "./delivery";
 import { getSendStatus } from "./followUps";
@@ -84,10 +85,39 @@ export function createQueue(dependencies) {
       : common;
   }
 
+  /** Queues again a full text that was dropped with its failed first message, once that one goes after all. */
+  function restoreFullTexts() {
+    // The composer carries the full text in the first message.
+    const followsDirectSms = (delivery, entry) =>
+      entry.deliveries.some(
+        (first) =>
+          first.kind === "alert" &&
+          isDirectSms(first) &&
+          hasSameDestination(first, delivery),
+      );
+    outbox
+      .findDeliveries(
+        (delivery, entry) =>
+          delivery.kind === "fullText" &&
+          delivery.state === "cancelled" &&
+          entry.endedAt === null &&
+          followsDirectSms(delivery, entry) &&
+          getSendStatus(entry, delivery) !== "obsolete",
+      )
+      .forEach(({ entry, delivery }) =>
+        outbox.updateDelivery(
+          entry.id,
+          delivery.id,
+          resetDelivery(delivery, false),
+        ),
+      );
+  }
+
   return {
     // Email starts before the composer opens, because iOS may then suspend the app.
     tasks: [
       rewindDeliveries,
+      restoreFullTexts,
       dropStaleDeliveries,
       smsSender.sendDueMessages,
       createEmailSender(dependencies),
@@ -119,23 +149,14 @@ export function createQueue(dependencies) {
         );
     },
 
-    /** Queues a failed delivery again, with the full text that was dropped because it failed. */
+    /** Queues a failed delivery again. */
     requeueDelivery(
       entryId,
       delivery,
       { usesComposer = !services.sms.canSendDirectly } = {},
     ) {
-      const isDroppedFullText = (other) =>
-        other.kind === "fullText" &&
-        other.state === "cancelled" &&
-        hasSameDestination(other, delivery);
-      // The composer carries the full text in the first message.
-      const restoresFullText = delivery.kind === "alert" && !usesComposer;
-      outbox.mapDeliveries(entryId, (other) =>
-        other.id === delivery.id ||
-        (restoresFullText && isDroppedFullText(other))
-          ? resetDelivery(other, usesComposer)
-          : other,
+      outbox.updateDelivery(entryId, delivery.id, (current) =>
+        resetDelivery(current, usesComposer),
       );
     },
   };

@@ -60,3 +60,17 @@ it("stays within the rate limit when a slow write delays a hand-off", async () =
     "sent",
   ]);
 });
+
+it("sends the full text when only the report of a retried short text survives", async () => {
+  const app = await startAlertScenario({
+    settings: NUMBERED_MESSAGES,
+    nextSmsOutcomes: ["rejected"],
+  });
+  const { id, deliveries } = getLatestAlert(app);
+  app.phone.setState({ hasStorageWriteFailure: true, smsReportDelayMs: 3000 });
+  app.engine.retryDelivery(id, deliveries[0].id);
+  await advanceTime(0);
+  app.kill();
+  await advanceTime(5 * MINUTE_MS);
+  expect(getLatestAlert(app).deliveries[1].state).toBe("sent");
+});
