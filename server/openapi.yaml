@@ -275,6 +275,13 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: The token is missing, invalid, expired or revoked.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`mail_cancelled`: the key was cancelled before any message
+            left.'
         '413':
           content:
             application/json:
@@ -350,7 +357,7 @@ paths:
       description: |-
         Cancels every queued recipient. For `sending` and `sent` it comes too late.
 
-        For an id that has not arrived, `recipients` is empty and a later POST sends nothing.
+        For an id that has not arrived, `recipients` is empty and a later POST gets a 409.
       parameters:
       - in: path
         name: id
@@ -439,6 +446,13 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: The token is missing, invalid, expired or revoked.
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`mail_cancelled`: the key was cancelled before any message
+            left.'
         '413':
           content:
             application/json:

@@ -48,6 +48,8 @@ export function createFakeRoutes(getSwitches) {
 
   function acceptMail({ body, idempotencyKey: id }) {
     const { isQuotaExceeded, isMailHeld } = getSwitches();
+    if (mailById.get(id)?.isWithdrawn)
+      return createErrorResponse(409, "mail_cancelled");
     if (!mailById.has(id)) {
       if (isQuotaExceeded) return createErrorResponse(429, "quota_exceeded");
       mailById.set(id, {
@@ -74,6 +76,9 @@ export function createFakeRoutes(getSwitches) {
       .forEach(({ email }) => {
         mail.resultByEmail[email] = { state: "cancelled" };
       });
+    mail.isWithdrawn = !getRecipients(mail).some(
+      ({ state }) => state === "sent",
+    );
     return createMailResponse(mail);
   }
 

@@ -11,7 +11,7 @@ from django.utils import timezone
 from accounts.models import User
 from accounts.tokens import RevokedTokenError, lock_user
 from core.digests import compute_digest
-from core.errors import LimitExceededError
+from core.errors import ApiError, LimitExceededError
 from core.limits import enforce_rate_limit, lock_counter
 from relay.models import Delivery, Mail, Queue, State
 from relay.tasks import publish_delivery_task
@@ -45,13 +45,21 @@ def accept_mail(
     try:
         _store_mail(mail, recipients, queue, photo)
     except IntegrityError as error:
-        if Mail.objects.filter(user=user, key=key).exists():
+        if known_mail := Mail.objects.filter(user=user, key=key).first():
+            _reject_if_cancelled(known_mail)
             return
         if not User.objects.filter(id=user.id).exists():
             raise RevokedTokenError from error
         raise
     if mail.send_at == now:
         transaction.on_commit(lambda: publish_delivery_task(queue))
+
+
+def _reject_if_cancelled(mail: Mail) -> None:
+    # A 202 would tell the client that a message is on its way.
+    started_deliveries = mail.deliveries.filter(state__in=[State.SENDING, State.SENT])
+    if mail.is_cancelled and not started_deliveries.exists():
+        raise ApiError(409, "mail_cancelled", f"The mail with id {mail.key} was cancelled.")
 
 
 @transaction.atomic

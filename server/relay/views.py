@@ -35,7 +35,12 @@ extend_submission_schema = extend_schema(
         RETRY_AFTER_HEADER,
     ],
     responses=describe_responses(
-        {202: AcceptedMailSerializer, 429: describe_error("`quota_exceeded`.")}, has_body=True
+        {
+            202: AcceptedMailSerializer,
+            409: describe_error("`mail_cancelled`: the key was cancelled before any message left."),
+            429: describe_error("`quota_exceeded`."),
+        },
+        has_body=True,
     ),
 )
 
@@ -110,6 +115,6 @@ class MailStatusView(APIView):
     def delete(self, request: Request, id: UUID) -> Response:
         """Cancels every queued recipient. For `sending` and `sent` it comes too late.
 
-        For an id that has not arrived, `recipients` is empty and a later POST sends nothing.
+        For an id that has not arrived, `recipients` is empty and a later POST gets a 409.
         """
         return Response(MailStatusSerializer(cancel_mail(get_user(request), id)).data)

@@ -30,6 +30,7 @@ function getFailureChanges(delivery, { status }, isOnline) {
 
 /** Returns the task that hands emails and photo mails to the server, each in its own request. */
 export function createEmailSender({
+  services,
   stores,
   api,
   outbox,
@@ -62,6 +63,14 @@ export function createEmailSender({
         sentAt: new Date().toISOString(),
       };
     } catch (error) {
+      // The cancellation was never stored here, so the alert is still active and its email is due.
+      if (error.code === "mail_cancelled") {
+        return {
+          state: "queued",
+          mailId: services.device.createUuid(),
+          mayHaveArrived: false,
+        };
+      }
       await deviceMonitor.refreshConnectivity().catch(logError);
       return getFailureChanges(
         delivery,

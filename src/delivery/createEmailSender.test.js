@@ -60,6 +60,14 @@ describe("when the server fails", () => {
   });
 });
 
+it("uses a new id when the server has already cancelled the current one", async () => {
+  const app = await startEmailAlert({ apiSwitches: { mode: "unavailable" } });
+  app.phone.api.setSwitches({ mode: "normal" });
+  await app.api.cancelMail(getFirstDelivery(app).id);
+  await advanceTime(MINUTE_MS);
+  expect(listSentSubjects(app)).toEqual([SUBJECT]);
+});
+
 describe("offline", () => {
   it("queues the email without using an attempt", async () => {
     const app = await startEmailAlert({ isOnline: false });

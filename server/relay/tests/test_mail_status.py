@@ -108,7 +108,15 @@ def test_mail_cancelled_before_its_request_is_not_sent(client, smtp):
     response = post_mail(client)
     deliver_mail()
 
-    assert (states, response.status_code, smtp.messages) == ([], 202, [])
+    assert (states, response.status_code, smtp.messages) == ([], 409, [])
+
+
+def test_repeated_request_is_accepted_when_the_cancellation_came_too_late(client, smtp):
+    post_mail(client)
+    deliver_mail()
+    cancel_mail(client)
+
+    assert post_mail(client).status_code == 202
 
 
 @pytest.mark.django_db(transaction=True)
