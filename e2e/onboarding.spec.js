@@ -1,18 +1,11 @@
 import { TEST_LOGIN } from "../dev/fakes/apiRoutes";
+import { UNDETERMINED_PERMISSIONS } from "../dev/preview/savedPreview";
 import { createEmailSteps } from "./emailSteps";
 import { expect, test } from "./support/fixtures";
 
 const FRESH_INSTALL = {
   settings: { onboardingStep: "welcome" },
-  permissions: {
-    location: "undetermined",
-    backgroundLocation: "undetermined",
-    sendSms: "undetermined",
-    receiveSms: "undetermined",
-    notifications: "undetermined",
-    camera: "undetermined",
-    contacts: "undetermined",
-  },
+  permissions: UNDETERMINED_PERMISSIONS,
 };
 
 /** Goes from the welcome step to the sign-in step. */

@@ -1,5 +1,7 @@
 export function createFakeRemoteSiren(phone, appProcess) {
-  const isAvailable = phone.isAndroid();
+  const isAvailable =
+    phone.isAndroid() &&
+    phone.getState().permissions.receiveSms !== "unavailable";
 
   return {
     isAvailable,

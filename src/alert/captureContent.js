@@ -66,9 +66,11 @@ export function captureContent({
     userName: removeKeywords(userName.replace(/\s+/g, " "), sirenKeyword),
     keyword: sirenKeyword,
     includeLocation,
-    // A SIM names the traveller's home, which would send a contact to the wrong police.
+    // A SIM or an old fix may name a country that the user has left, and so the wrong police.
     countryCode:
-      includeLocation && country && country.source !== "sim"
+      includeLocation &&
+      country &&
+      (!country.isGuess || country.source === "ip")
         ? country.code
         : null,
     ...captureStatus(stores, nowMs),

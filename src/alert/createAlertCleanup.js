@@ -7,14 +7,6 @@ import {
 import { countAlertedContacts, selectAlerts } from "./selectors";
 
 const MAX_HISTORY_COUNT = 50;
-// AsyncStorage holds 6 MB in total on Android. The size of a delivery is an upper estimate.
-const MAX_HISTORY_BYTES = 4_000_000;
-const DELIVERY_BYTES = 500;
-const MAX_BYTES_PER_CHARACTER = 3;
-
-const estimateBytes = ({ content, deliveries }) =>
-  (content?.text.length ?? 0) * MAX_BYTES_PER_CHARACTER +
-  deliveries.length * DELIVERY_BYTES;
 
 const isRemovable = (alert) =>
   alert.endedAt !== null && !alert.deliveries.some(hasOpenOutcome);
@@ -36,31 +28,20 @@ export function createAlertCleanup({ stores, outbox }) {
     return { deadlineMs: expiresAtMs };
   }
 
-  function trimHistory(alerts) {
-    let totalBytes = 0;
-    alerts.forEach((alert, index) => {
-      totalBytes += estimateBytes(alert);
-      const isOverLimit =
-        index >= MAX_HISTORY_COUNT ||
-        (index > 0 && totalBytes > MAX_HISTORY_BYTES);
-      if (isOverLimit && isRemovable(alert)) outbox.removeEntry(alert.id);
-    });
+  function removeAlerts(alerts) {
+    alerts.filter(isRemovable).forEach((alert) => outbox.removeEntry(alert.id));
   }
 
   return {
     cleanUpAlerts(nowMs) {
       const alerts = listAlerts();
-      trimHistory(alerts);
+      removeAlerts(alerts.slice(MAX_HISTORY_COUNT));
       return alerts
         .filter((alert) => alert.sendingAt !== null && alert.endedAt === null)
         .map((alert) => endIfDone(alert, nowMs));
     },
 
     /** Removes every alert that has ended and has nothing left to send or cancel. */
-    clearHistory() {
-      listAlerts()
-        .filter(isRemovable)
-        .forEach((alert) => outbox.removeEntry(alert.id));
-    },
+    clearHistory: () => removeAlerts(listAlerts()),
   };
 }

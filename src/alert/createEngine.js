@@ -13,6 +13,7 @@ import { createLocationUpdates } from "./createLocationUpdates";
 import { createSendingStarter } from "./createSendingStarter";
 import {
   canRetryDelivery,
+  hasRealAlert,
   isCountingDown,
   listRecipients,
   selectActiveAlert,
@@ -66,13 +67,13 @@ export function createEngine(dependencies) {
     const nowMs = Date.now();
     const settings = stores.settings.getState();
     const countingAlert = getCountingAlert();
-    const hasRealAlert = selectAlerts(stores.outbox.getState()).some(
-      (alert) => alert.endedAt === null && !alert.testMode,
-    );
-    if (trigger === "test" && hasRealAlert) return "ignored";
+    const isRealAlertActive = hasRealAlert(stores.outbox.getState());
+    if (trigger === "test" && isRealAlertActive) return "ignored";
     const testMode =
       trigger === "test" ||
-      (trigger !== "checkIn" && !hasRealAlert && isTestModeOn(settings, nowMs));
+      (trigger !== "checkIn" &&
+        !isRealAlertActive &&
+        isTestModeOn(settings, nowMs));
     if (
       listRecipients(stores.contacts.getState().contacts, { contactIds })
         .length === 0

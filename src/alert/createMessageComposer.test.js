@@ -77,6 +77,17 @@ it("states the age of a 6 h old fix", async () => {
   expect(listSentTexts(app)[0]).toContain("(360 min ago)");
 });
 
+it("names no country from an old fix that no network confirms", async () => {
+  const takenAt = new Date(START_TIME_MS - 6 * HOUR_MS).toISOString();
+  const app = await startAlertScenario({
+    platform: "ios",
+    position: null,
+    lastKnownFix: { ...POSITIONS.lyon, takenAt },
+  });
+  await advanceTime(5000);
+  expect(listSentTexts(app)).toEqual([expect.not.stringContaining("France")]);
+});
+
 it("computes the age when the text leaves", async () => {
   const app = await startAlertScenario({ hasSignal: false });
   await advanceTime(20 * MINUTE_MS);

@@ -32,6 +32,11 @@ export function selectActiveAlert(outboxState) {
   );
 }
 
+export const hasRealAlert = (outboxState) =>
+  selectAlerts(outboxState).some(
+    (alert) => alert.endedAt === null && !alert.testMode,
+  );
+
 export const isCountingDown = (alert) =>
   alert.sendingAt === null && alert.endedAt === null;
 

@@ -19,11 +19,19 @@ import {
   MIN_CHECK_IN_DURATION_MS,
   SCHEDULED_MAIL_DELAY_MS,
   selectCheckIns,
+  selectFailedAllClears,
   selectRunningCheckIn,
 } from "./selectors";
 
 /** The check-in timer. Its emails use the queue, and a missed deadline uses the alert engine. */
-export function createCheckIn({ services, stores, i18n, outbox, engine }) {
+export function createCheckIn({
+  services,
+  stores,
+  i18n,
+  outbox,
+  engine,
+  queue,
+}) {
   const createId = services.device.createUuid;
   const getRunningCheckIn = () =>
     selectRunningCheckIn(stores.outbox.getState());
@@ -211,6 +219,14 @@ export function createCheckIn({ services, stores, i18n, outbox, engine }) {
       const [alert] = listResultingAlerts(checkIn);
       if (alert?.trigger === "checkIn") engine.cancelAlert(alert.id);
       endCheckIn(checkIn, { sendsAllClear: true });
+    },
+
+    retryAllClears() {
+      const outboxState = stores.outbox.getState();
+      const [checkIn] = selectCheckIns(outboxState);
+      selectFailedAllClears(outboxState).forEach((delivery) =>
+        queue.requeueDelivery(checkIn.id, delivery),
+      );
     },
   };
 }

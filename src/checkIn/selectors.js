@@ -70,3 +70,11 @@ export function getScheduledMailStatus(checkIn) {
     return { state: "failed", sendAtMs, error: failedDelivery.error };
   return { state: sendAtMs === null ? "none" : "scheduled", sendAtMs };
 }
+
+/** Returns the failed all-clears of the newest check-in, whose email went before the user checked in. */
+export function selectFailedAllClears(outboxState) {
+  const deliveries = selectCheckIns(outboxState)[0]?.deliveries ?? [];
+  return deliveries.filter(
+    ({ kind, state }) => kind === "allClear" && state === "failed",
+  );
+}

@@ -34,12 +34,14 @@ function isUsableDeviceFix(fix, device, nowMs) {
 
 // Roaming data exits in the SIM's home country, which the network or the clock then contradicts.
 function isUsableIpFix(ipFix, device, nowMs) {
+  if (getAgeMs(ipFix, nowMs) > TRAVEL_MIN_AGE_MS) return false;
+  if (ipFix.utcOffsetMinutes === null)
+    return ipFix.countryCode === device.networkCountryCode;
   const phoneOffsetMinutes = -new Date(nowMs).getTimezoneOffset();
   const differenceMinutes = Math.abs(
     ipFix.utcOffsetMinutes - phoneOffsetMinutes,
   );
   return (
-    getAgeMs(ipFix, nowMs) <= TRAVEL_MIN_AGE_MS &&
     !contradictsNetwork(ipFix, device) &&
     differenceMinutes <= MAX_UTC_OFFSET_DIFFERENCE_MINUTES
   );

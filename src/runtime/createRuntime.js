@@ -51,7 +51,7 @@ export function createRuntime(services) {
   const account = createAccount(core);
   const queue = createQueue(core);
   const engine = createEngine({ ...core, queue });
-  const checkIn = createCheckIn({ ...core, engine });
+  const checkIn = createCheckIn({ ...core, engine, queue });
   const photoMail = createPhotoMail({ ...core, queue });
 
   let triggerSync = null;
@@ -176,12 +176,13 @@ export function createRuntime(services) {
 
     /** Runs a background command (see the services README). Resolves once the engine is idle. */
     async handleCommand(command) {
-      // Applied before the scheduler starts, so that a Cancel beats a countdown that has just ended.
       await storesLoaded;
-      if (command.type === "trigger")
-        engine.startAlert({ trigger: command.source, triggerId: command.id });
+      // Applied before the scheduler starts, so that it beats a countdown that has just ended.
       if (command.type === "cancel") engine.cancelAlert(command.alertId);
       await ready;
+      // Applied after it starts, so that the notification precedes the slow loading of boundaries.
+      if (command.type === "trigger")
+        engine.startAlert({ trigger: command.source, triggerId: command.id });
       await Promise.all([resumePendingTasks(), triggerSync.applyTriggers()]);
       await scheduler.waitUntilIdle();
     },

@@ -6,7 +6,7 @@ import {
 import { isPending } from "~/delivery/delivery";
 import { formatClockTime } from "~/i18n/formatTime";
 
-import { getInformedContactIds, listUnsentAllClears } from "./allClears";
+import { getInformedContactIds, listUnsentAllClears } from "~/alert/allClears";
 
 const END_APPEARANCES = {
   cancelled: { tone: "neutral", icon: "close-circle-outline" },

@@ -6,6 +6,7 @@ import { Banner } from "~/components";
 import { useCheckIn } from "~/hooks/useCheckIn";
 import { useNow } from "~/hooks/useNow";
 
+import { FailedAllClearBanner } from "./FailedAllClearBanner";
 import { formatDueTime, formatDuration } from "./formatTimer";
 import { getOutdatedSendAtMs } from "./getOutdatedSendAtMs";
 import { UncancelledMailBanner } from "./UncancelledMailBanner";
@@ -63,6 +64,7 @@ export function CheckInBanner() {
       {uncancelledSendAtMs !== null && (
         <UncancelledMailBanner sendAtMs={uncancelledSendAtMs} />
       )}
+      <FailedAllClearBanner />
     </>
   );
 }

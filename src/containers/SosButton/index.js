@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { selectAlerts } from "~/alert/selectors";
+import { hasRealAlert } from "~/alert/selectors";
 import { ConfirmDialog } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
@@ -21,11 +21,7 @@ export function SosButton({ onAddContact }) {
     (state) => state.testModeUntilMs !== null,
   );
   // During a real alert the engine ignores test mode.
-  const hasRealAlert = useAppStore("outbox", (state) =>
-    selectAlerts(state).some(
-      (alert) => alert.endedAt === null && !alert.testMode,
-    ),
-  );
+  const isRealAlertActive = useAppStore("outbox", hasRealAlert);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function enableButton() {
@@ -46,7 +42,7 @@ export function SosButton({ onAddContact }) {
       resolve: onAddContact,
     },
   ].find(Boolean);
-  const enabledMode = isTestMode && !hasRealAlert ? "test" : "sos";
+  const enabledMode = isTestMode && !isRealAlertActive ? "test" : "sos";
 
   return (
     <>

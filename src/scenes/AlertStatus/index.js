@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { countAlertedContacts } from "~/alert/selectors";
 import { Button, Screen, Section, Text } from "~/components";
 import { AlertSummary } from "~/containers/AlertSummary";
-import { listAllClears } from "~/containers/AlertSummary/allClears";
+import { listAllClears } from "~/alert/allClears";
 import { DeliveryList } from "~/containers/DeliveryList";
 import { EndAlertActions } from "~/containers/EndAlertActions";
 import { MissingAlert } from "~/containers/MissingAlert";

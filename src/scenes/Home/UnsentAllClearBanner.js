@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "~/components";
-import { selectUnsentAllClear } from "~/containers/AlertSummary/selectUnsentAllClear";
+import { selectUnsentAllClear } from "~/alert/selectUnsentAllClear";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useNow } from "~/hooks/useNow";
 
