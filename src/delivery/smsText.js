@@ -11,7 +11,12 @@ const TYPOGRAPHIC_REPLACEMENTS = [
   [/[\t\u00a0\u2009\u202f]/g, " "],
 ];
 
-const isGsmText = (text) => split(text, { summary: true }).characterSet === GSM;
+// split-sms searches its table for every character, so only the distinct ones are checked.
+function isGsmText(text) {
+  return (
+    split([...new Set(text)].join(""), { summary: true }).characterSet === GSM
+  );
+}
 
 function replaceTypography(text) {
   return TYPOGRAPHIC_REPLACEMENTS.reduce(
@@ -20,19 +25,21 @@ function replaceTypography(text) {
   );
 }
 
-/**
- * Returns the text as it is sent, and its part count. One character outside GSM-7 more than
- * doubles the parts, so typographic punctuation is replaced when that makes the whole text GSM-7.
- */
-export function prepareSms(text) {
+// One character outside GSM-7 more than doubles the parts, so typographic punctuation
+// is replaced when that makes the whole text GSM-7.
+function chooseEncoding(text) {
   const plainText = replaceTypography(text);
-  const plainResult = split(plainText, { summary: true });
-  if (plainResult.characterSet === GSM)
-    return { text: plainText, partCount: plainResult.parts.length };
+  return isGsmText(plainText)
+    ? { sentText: plainText, characterset: GSM }
+    : { sentText: text, characterset: UNICODE };
+}
+
+/** Returns the text as it is sent, and its part count. */
+export function prepareSms(text) {
+  const { sentText, characterset } = chooseEncoding(text);
   return {
-    text,
-    partCount: split(text, { summary: true, characterset: UNICODE }).parts
-      .length,
+    text: sentText,
+    partCount: split(sentText, { summary: true, characterset }).parts.length,
   };
 }
 
@@ -49,10 +56,11 @@ export function reduceToGsm(text) {
 
 /** Splits `text` into messages that each fit `MAX_MESSAGE_PART_COUNT` parts with a short prefix. */
 export function splitIntoChunks(text) {
-  const { text: preparedText, partCount } = prepareSms(text);
+  const { sentText, characterset } = chooseEncoding(text);
+  const parts = split(sentText, { characterset }).parts.map(
+    (part) => part.content,
+  );
   const partsPerChunk = MAX_MESSAGE_PART_COUNT - 1;
-  if (partCount <= partsPerChunk) return [preparedText];
-  const parts = split(preparedText).parts.map((part) => part.content);
   return Array.from(
     { length: Math.ceil(parts.length / partsPerChunk) },
     (_, chunkIndex) =>
