@@ -39,6 +39,12 @@ test("check-in: running and pending", async ({ app, capture, page, t }) => {
   await page.clock.fastForward("30:00");
   await app.navigate("CheckIn");
   await capture("check-in-pending-overdue");
+
+  await getButton("common:back").click();
+  await app.callPhone("api.setSwitches", { isQuotaExceeded: true });
+  await app.setPhoneState({ isOnline: true });
+  await expect(page.getByText(t("checkIn:failedAllClear.title"))).toBeVisible();
+  await capture("check-in-all-clear-failed");
 });
 
 test("check-in: missed", async ({ app, capture, page, t }) => {
