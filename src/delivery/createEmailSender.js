@@ -1,7 +1,7 @@
 import { isSignedIn } from "~/account/isSignedIn";
 import { logError } from "~/runtime/logError";
 
-import { finishAttempt, isPending } from "./delivery";
+import { finishAttempt, getMailId, isPending } from "./delivery";
 import { getSendStatus } from "./followUps";
 import { getRetryDelayMs, MAX_RETRY_COUNT } from "./retryPolicy";
 
@@ -49,7 +49,7 @@ export function createEmailSender({
 
   async function postMail(entry, delivery, nowMs) {
     const mail = {
-      id: delivery.mailId ?? delivery.id,
+      id: getMailId(delivery),
       ...composer.composeMail(entry, delivery, nowMs),
     };
     try {

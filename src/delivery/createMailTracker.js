@@ -1,6 +1,6 @@
 import { isSignedIn } from "~/account/isSignedIn";
 
-import { isOpenOnServer, isPending } from "./delivery";
+import { getMailId, isOpenOnServer, isPending } from "./delivery";
 import { getRetryDelayMs } from "./retryPolicy";
 
 const FIRST_POLL_DELAY_MS = 2000;
@@ -52,7 +52,7 @@ export function createMailTracker({
   const progressByKey = new Map();
 
   async function requestState(entry, delivery, key) {
-    const mailId = delivery.mailId ?? delivery.id;
+    const mailId = getMailId(delivery);
     const requestCount = (progressByKey.get(key)?.requestCount ?? 0) + 1;
     progressByKey.set(key, { requestCount, nextRequestAtMs: null });
     let changes = null;
@@ -87,7 +87,7 @@ export function createMailTracker({
 
   function trackDelivery({ entry, delivery }, nowMs) {
     const { isCancelRequested } = delivery;
-    const key = `${delivery.mailId ?? delivery.id} ${isCancelRequested ? "cancel" : "poll"}`;
+    const key = `${getMailId(delivery)} ${isCancelRequested ? "cancel" : "poll"}`;
     if (!stores.device.getState().isOnline)
       return { needsInternet: isCancelRequested };
     if (!isCancelRequested && !services.lifecycle.isForeground()) return;

@@ -72,6 +72,9 @@ export const hasOpenOutcome = (delivery) =>
 export const isDirectSms = (delivery) =>
   delivery.channel === "sms" && !delivery.usesComposer;
 
+/** Returns the server's id of an email: the delivery's own, until a retry needs a new one. */
+export const getMailId = (delivery) => delivery.mailId ?? delivery.id;
+
 export function hasSameDestination(delivery, otherDelivery) {
   return (
     delivery.channel === otherDelivery.channel &&
