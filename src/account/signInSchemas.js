@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import { parseEmailAddress } from "~/contacts/parseEmailAddress";
 
@@ -11,16 +11,18 @@ export function parseSignInCode(text) {
 }
 
 // Messages are keys in the `account` namespace.
-export const emailFormSchema = z.object({
-  email: z
-    .string()
-    .transform(parseEmailAddress)
-    .pipe(z.string("errors.invalidEmail")),
+export const emailFormSchema = v.object({
+  email: v.pipe(
+    v.string(),
+    v.transform(parseEmailAddress),
+    v.string("errors.invalidEmail"),
+  ),
 });
 
-export const codeFormSchema = z.object({
-  code: z
-    .string()
-    .transform(parseSignInCode)
-    .pipe(z.string("errors.incompleteCode")),
+export const codeFormSchema = v.object({
+  code: v.pipe(
+    v.string(),
+    v.transform(parseSignInCode),
+    v.string("errors.incompleteCode"),
+  ),
 });

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import {
   findDuplicate,
@@ -89,28 +89,39 @@ function getListErrors(contacts, candidate, t) {
  * @param {Function} options.t Translates the issue messages.
  */
 export function createContactSchema({ contacts, contactId, t }) {
-  return z
-    .object({
-      name: z.string(),
-      phone: z.string(),
-      regionCode: z.string().nullable(),
-      email: z.string(),
-      viaSms: z.boolean(),
-      viaEmail: z.boolean(),
-      sirenTrigger: z.boolean(),
-    })
-    .transform((values, context) => {
+  return v.pipe(
+    v.object({
+      name: v.string(),
+      phone: v.string(),
+      regionCode: v.nullable(v.string()),
+      email: v.string(),
+      viaSms: v.boolean(),
+      viaEmail: v.boolean(),
+      sirenTrigger: v.boolean(),
+    }),
+    v.rawTransform(({ dataset: { value: values }, addIssue }) => {
       const fields = convertToContactFields(values);
       const errors = {
         name: getNameError(fields.name, t),
         ...getChannelErrors(values, fields, t),
         ...getListErrors(contacts, { ...fields, id: contactId }, t),
       };
-      for (const [field, message] of Object.entries(errors)) {
-        if (message) {
-          context.addIssue({ code: "custom", path: [field], message });
-        }
+      for (const [key, message] of Object.entries(errors)) {
+        if (!message) continue;
+        addIssue({
+          message,
+          path: [
+            {
+              type: "object",
+              origin: "value",
+              input: values,
+              key,
+              value: values[key],
+            },
+          ],
+        });
       }
       return fields;
-    });
+    }),
+  );
 }

@@ -1,3 +1,5 @@
+import { safeParse } from "valibot";
+
 import { createContactSchema, createFormValues } from "./contactSchema";
 
 const MAYA = {
@@ -16,7 +18,7 @@ function parseForm(values, { contacts = [], contactId } = {}) {
     contactId,
     t: (key) => key.replace("contacts:errors.", ""),
   });
-  return schema.safeParse({
+  return safeParse(schema, {
     ...createFormValues(undefined, "FR"),
     name: "Sam",
     ...values,
@@ -25,14 +27,14 @@ function parseForm(values, { contacts = [], contactId } = {}) {
 
 function getErrors(result) {
   return Object.fromEntries(
-    result.error.issues.map(({ path, message }) => [path[0], message]),
+    result.issues.map(({ path, message }) => [path[0].key, message]),
   );
 }
 
 describe("contact schema", () => {
   it("needs only a name and a number", () => {
     expect(
-      parseForm({ name: " Sam  Lee ", phone: "06 98 76 54 32" }).data,
+      parseForm({ name: " Sam  Lee ", phone: "06 98 76 54 32" }).output,
     ).toEqual({
       name: "Sam Lee",
       phone: "+33698765432",
@@ -44,7 +46,7 @@ describe("contact schema", () => {
   });
 
   it("accepts an email address alone", () => {
-    expect(parseForm({ email: "Sam@Example.com" }).data).toMatchObject({
+    expect(parseForm({ email: "Sam@Example.com" }).output).toMatchObject({
       phone: null,
       email: "sam@example.com",
       viaSms: false,
@@ -59,7 +61,7 @@ describe("contact schema", () => {
       viaEmail: true,
     };
 
-    expect(parseForm(values).data.sirenTrigger).toBe(false);
+    expect(parseForm(values).output.sirenTrigger).toBe(false);
   });
 
   it("accepts a name of 60 characters", () => {
@@ -99,7 +101,7 @@ describe("contact schema", () => {
       contactId: "maya",
     });
 
-    expect({ id: "maya", ...result.data }).toEqual(MAYA);
+    expect({ id: "maya", ...result.output }).toEqual(MAYA);
   });
 
   describe("with 50 contacts", () => {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import { normalizeInput } from "~/contacts/normalizeInput";
 import { parseEmailAddress } from "~/contacts/parseEmailAddress";
@@ -19,22 +19,17 @@ const splitAddresses = (text) =>
  * `photoMail` namespace.
  */
 export function createRecipientFormSchema(recipients) {
-  const addressesSchema = z
-    .array(z.string().nullable())
-    .refine(
-      (addresses) => addresses.length > 0 && !addresses.includes(null),
-      "recipients.errors.invalid",
-    )
-    .transform((addresses) => [...new Set([...recipients, ...addresses])]);
-  const listSchema = z
-    .array(z.string())
-    .min(recipients.length + 1, "recipients.errors.duplicate")
-    .max(MAX_RECIPIENT_COUNT, "recipients.errors.tooMany");
-  return z.object({
-    addresses: z
-      .string()
-      .transform(splitAddresses)
-      .pipe(addressesSchema)
-      .pipe(listSchema),
+  return v.object({
+    addresses: v.pipe(
+      v.string(),
+      v.transform(splitAddresses),
+      v.check(
+        (addresses) => addresses.length > 0 && !addresses.includes(null),
+        "recipients.errors.invalid",
+      ),
+      v.transform((addresses) => [...new Set([...recipients, ...addresses])]),
+      v.minLength(recipients.length + 1, "recipients.errors.duplicate"),
+      v.maxLength(MAX_RECIPIENT_COUNT, "recipients.errors.tooMany"),
+    ),
   });
 }

@@ -1,7 +1,9 @@
+import { safeParse } from "valibot";
+
 import { createRecipientFormSchema } from "./recipientSchema";
 
 const parseAddresses = (addresses, recipients = ["sam@example.com"]) =>
-  createRecipientFormSchema(recipients).safeParse({ addresses });
+  safeParse(createRecipientFormSchema(recipients), { addresses });
 
 it.each([
   [" Noor@Example.COM ", ["noor@example.com"]],
@@ -9,7 +11,7 @@ it.each([
   ["noor@example.com，NOOR@example.com", ["noor@example.com"]],
   ["sam@example.com, noor@example.com", ["noor@example.com"]],
 ])("appends the new addresses in %j", (text, expected) => {
-  expect(parseAddresses(text).data.addresses).toEqual([
+  expect(parseAddresses(text).output.addresses).toEqual([
     "sam@example.com",
     ...expected,
   ]);
@@ -22,7 +24,7 @@ it.each([
   ["noor@example.com, jo", "invalid"],
   ["SAM@example.com", "duplicate"],
 ])("refuses %j as %s", (text, expected) => {
-  expect(parseAddresses(text).error.issues[0].message).toBe(
+  expect(parseAddresses(text).issues[0].message).toBe(
     `recipients.errors.${expected}`,
   );
 });
@@ -33,7 +35,7 @@ it("refuses the 51st recipient", () => {
     (_, index) => `user${index}@example.com`,
   );
 
-  expect(
-    parseAddresses("noor@example.com", recipients).error.issues[0].message,
-  ).toBe("recipients.errors.tooMany");
+  expect(parseAddresses("noor@example.com", recipients).issues[0].message).toBe(
+    "recipients.errors.tooMany",
+  );
 });

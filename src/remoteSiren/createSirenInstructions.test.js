@@ -1,3 +1,5 @@
+import { parse } from "valibot";
+
 import { createTestRuntime } from "../../dev/testing/createTestRuntime";
 import { createSirenInstructions } from "./createSirenInstructions";
 import { sirenKeywordSchema } from "./sirenKeyword";
@@ -24,7 +26,7 @@ describe.each(["en", "fr"])("in %s", (language) => {
   it("spells a custom keyword so that it can be pasted into the keyword field", async () => {
     const text = await createText("#WAKEMAYA#");
 
-    expect(sirenKeywordSchema.parse(text.slice(text.indexOf("#")))).toBe(
+    expect(parse(sirenKeywordSchema, text.slice(text.indexOf("#")))).toBe(
       "#WAKEMAYA#",
     );
   });

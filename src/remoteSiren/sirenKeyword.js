@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import { normalizeInput } from "~/contacts/normalizeInput";
 
@@ -10,14 +10,15 @@ function normalizeKeyword(text) {
 }
 
 /** Normalises and validates a typed keyword. Error messages are keys of `sound:keyword.errors`. */
-export const sirenKeywordSchema = z
-  .string()
-  .overwrite(normalizeKeyword)
+export const sirenKeywordSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeKeyword),
   // Characters outside GSM-7 would double the SMS part count of every alert.
-  .regex(/^[A-Z0-9#]*$/, "characters")
+  v.regex(/^[A-Z0-9#]*$/, "characters"),
   // The delimiters keep a word or a hashtag in an ordinary text from matching.
-  .regex(/^#[^#]*#$/, "delimiters")
-  .min(MIN_KEYWORD_LENGTH, "tooShort")
-  .max(MAX_KEYWORD_LENGTH, "tooLong")
+  v.regex(/^#[^#]*#$/, "delimiters"),
+  v.minLength(MIN_KEYWORD_LENGTH, "tooShort"),
+  v.maxLength(MAX_KEYWORD_LENGTH, "tooLong"),
   // Android may withhold a text that appears to contain a one-time code.
-  .refine((keyword) => !/\d{4}/.test(keyword), "digits");
+  v.check((keyword) => !/\d{4}/.test(keyword), "digits"),
+);

@@ -1,3 +1,5 @@
+import { parse, safeParse } from "valibot";
+
 import { sirenKeywordSchema } from "./sirenKeyword";
 
 it.each([
@@ -7,13 +9,13 @@ it.each([
   "＃ＷＡＫＥＭＡＹＡ＃",
   "\u200e#WAKEMAYA#",
 ])("normalises %j", (text) => {
-  expect(sirenKeywordSchema.parse(text)).toBe("#WAKEMAYA#");
+  expect(parse(sirenKeywordSchema, text)).toBe("#WAKEMAYA#");
 });
 
 it.each(["#SOSSIREN#", "#ABC123#", "#ABCDEFGHIJKLMNOPQR#"])(
   "accepts %s",
   (text) => {
-    expect(sirenKeywordSchema.parse(text)).toBe(text);
+    expect(parse(sirenKeywordSchema, text)).toBe(text);
   },
 );
 
@@ -29,7 +31,7 @@ it.each([
   ["#WAKE🚨UP#", "characters"],
   ["#MAYA2027#", "digits"],
 ])("refuses %j with %s", (text, expectedCode) => {
-  expect(sirenKeywordSchema.safeParse(text).error.issues[0].message).toBe(
+  expect(safeParse(sirenKeywordSchema, text).issues[0].message).toBe(
     expectedCode,
   );
 });

@@ -1,3 +1,5 @@
+import { parse } from "valibot";
+
 const FORMAT_VERSION = 1;
 
 export const ENTRY_KEY_PREFIX = "outbox/";
@@ -15,5 +17,5 @@ export function decodeValue(text, schema) {
       `Unsupported format version ${version}; expected ${FORMAT_VERSION}`,
     );
   }
-  return schema.parse(data);
+  return parse(schema, data);
 }

@@ -1,9 +1,10 @@
+import { parse } from "valibot";
 import { createStore } from "zustand/vanilla";
 
 import { STORE_SCHEMAS } from "./schemas";
 
 const createPersistedStore = (name) =>
-  createStore(() => STORE_SCHEMAS[name].parse({}));
+  createStore(() => parse(STORE_SCHEMAS[name], {}));
 
 /** Creates the stores of one app instance, in their default state. */
 export function createStores() {

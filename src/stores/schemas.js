@@ -1,72 +1,81 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 export const DEFAULT_SIREN_KEYWORD = "#SOSSIREN#";
 
-const optionalString = z.string().nullable().default(null);
-
-const fixSchema = z.looseObject({
-  lat: z.number(),
-  lon: z.number(),
-  source: z.enum(["gps", "network", "ip"]),
-  takenAt: z.string(),
+const fixSchema = v.looseObject({
+  lat: v.number(),
+  lon: v.number(),
+  source: v.picklist(["gps", "network", "ip"]),
+  takenAt: v.string(),
 });
 
-const contactSchema = z.looseObject({
-  id: z.string(),
-  name: z.string(),
-  phone: z.string().nullable(),
-  email: z.string().nullable(),
-  viaSms: z.boolean(),
-  viaEmail: z.boolean(),
-  sirenTrigger: z.boolean(),
+const contactSchema = v.looseObject({
+  id: v.string(),
+  name: v.string(),
+  phone: v.nullable(v.string()),
+  email: v.nullable(v.string()),
+  viaSms: v.boolean(),
+  viaEmail: v.boolean(),
+  sirenTrigger: v.boolean(),
 });
 
 /** The persisted stores, by name. Parsing an empty object gives a store's defaults. */
 export const STORE_SCHEMAS = {
-  settings: z.object({
-    userName: z.string().default(""),
-    messageText: z.string().default(""),
-    includeLocation: z.boolean().default(true),
-    includeBattery: z.boolean().default(true),
-    sendLocationUpdates: z.boolean().default(true),
-    countdownSec: z.int().min(0).max(10).default(5),
-    triggers: z
-      .object({
-        button: z.boolean(),
-        notification: z.boolean(),
-        power: z.boolean(),
-      })
-      .default({ button: true, notification: true, power: false }),
-    sirenKeyword: z.string().min(1).default(DEFAULT_SIREN_KEYWORD),
-    remoteSirenSenders: z.enum(["off", "anyone", "contacts"]).default("off"),
-    isStrobeEnabled: z.boolean().default(true),
-    photoRecipients: z.array(z.string()).default([]),
-    testModeUntilMs: z.number().nullable().default(null),
-    homeRegion: optionalString,
-    language: z.enum(["system", "en", "fr"]).default("system"),
-    theme: z.enum(["system", "light", "dark"]).default("system"),
-    lastTestAlertAt: optionalString,
-    onboardingStep: z.string().nullable().default("welcome"),
-    dismissedUnreadableKeys: z.array(z.string()).default([]),
+  settings: v.object({
+    userName: v.optional(v.string(), ""),
+    messageText: v.optional(v.string(), ""),
+    includeLocation: v.optional(v.boolean(), true),
+    includeBattery: v.optional(v.boolean(), true),
+    sendLocationUpdates: v.optional(v.boolean(), true),
+    countdownSec: v.optional(
+      v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(10)),
+      5,
+    ),
+    triggers: v.optional(
+      v.object({
+        button: v.boolean(),
+        notification: v.boolean(),
+        power: v.boolean(),
+      }),
+      { button: true, notification: true, power: false },
+    ),
+    sirenKeyword: v.optional(
+      v.pipe(v.string(), v.nonEmpty()),
+      DEFAULT_SIREN_KEYWORD,
+    ),
+    remoteSirenSenders: v.optional(
+      v.picklist(["off", "anyone", "contacts"]),
+      "off",
+    ),
+    isStrobeEnabled: v.optional(v.boolean(), true),
+    photoRecipients: v.optional(v.array(v.string()), []),
+    testModeUntilMs: v.nullish(v.number(), null),
+    homeRegion: v.nullish(v.string(), null),
+    language: v.optional(v.picklist(["system", "en", "fr"]), "system"),
+    theme: v.optional(v.picklist(["system", "light", "dark"]), "system"),
+    lastTestAlertAt: v.nullish(v.string(), null),
+    onboardingStep: v.optional(v.nullable(v.string()), "welcome"),
+    dismissedUnreadableKeys: v.optional(v.array(v.string()), []),
   }),
-  contacts: z.object({ contacts: z.array(contactSchema).default([]) }),
-  account: z.object({
-    email: optionalString,
-    isRevoked: z.boolean().default(false),
+  contacts: v.object({ contacts: v.optional(v.array(contactSchema), []) }),
+  account: v.object({
+    email: v.nullish(v.string(), null),
+    isRevoked: v.optional(v.boolean(), false),
   }),
-  location: z.object({
-    fix: fixSchema.nullable().default(null),
-    ipFix: fixSchema.nullable().default(null),
-    chosenCountry: z
-      .looseObject({ code: z.string(), detectedCode: z.string().nullable() })
-      .nullable()
-      .default(null),
+  location: v.object({
+    fix: v.nullish(fixSchema, null),
+    ipFix: v.nullish(fixSchema, null),
+    chosenCountry: v.nullish(
+      v.looseObject({ code: v.string(), detectedCode: v.nullable(v.string()) }),
+      null,
+    ),
   }),
-  engine: z.object({
-    seenTriggerIds: z.array(z.string()).default([]),
-    smsUsage: z
-      .array(z.object({ atMs: z.number(), partCount: z.int() }))
-      .default([]),
+  engine: v.object({
+    seenTriggerIds: v.optional(v.array(v.string()), []),
+    smsUsage: v.optional(
+      v.array(v.object({ atMs: v.number(), partCount: v.number() })),
+      [],
+    ),
   }),
 };
 
@@ -74,9 +83,11 @@ const isDelivery = (value) =>
   typeof value?.id === "string" && typeof value.state === "string";
 
 /** An alert, photo mail or check-in. Only the envelope is checked, which keeps launch fast. */
-export const ENTRY_SCHEMA = z.looseObject({
-  id: z.string(),
-  type: z.enum(["alert", "photoMail", "checkIn"]),
-  startedAt: z.string(),
-  deliveries: z.array(z.custom(isDelivery)),
+export const ENTRY_SCHEMA = v.looseObject({
+  id: v.string(),
+  type: v.picklist(["alert", "photoMail", "checkIn"]),
+  startedAt: v.string(),
+  deliveries: v.custom(
+    (value) => Array.isArray(value) && value.every(isDelivery),
+  ),
 });

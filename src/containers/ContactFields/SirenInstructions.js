@@ -11,7 +11,7 @@ import { spacing } from "~/theme";
 export function SirenInstructions() {
   const { t } = useTranslation("contacts");
   const { services } = useRuntime();
-  const reportError = useErrorSnackbar(t("form.shareFailed"));
+  const reportError = useErrorSnackbar(t("common:shareFailed"));
   const keyword = useAppStore("settings", (state) => state.sirenKeyword);
 
   const shareInstructions = () =>

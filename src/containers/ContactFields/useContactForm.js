@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -32,7 +32,7 @@ export function useContactForm({ contactId, draft, onSaved }) {
       contacts.find(({ id }) => id === contactId),
       homeRegion,
     ),
-    resolver: zodResolver(createContactSchema({ contacts, contactId, t })),
+    resolver: valibotResolver(createContactSchema({ contacts, contactId, t })),
   });
   const { setValue, trigger } = form;
 

@@ -1,11 +1,11 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useForm } from "react-hook-form";
 
 import { classifySignInError } from "~/account/classifySignInError";
 
 /** The form of one sign-in step. A rejection of `sendRequest(values)` becomes a form error. */
 export function useSignInStep({ schema, defaultValues, sendRequest }) {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: valibotResolver(schema), defaultValues });
   const { errors, isSubmitting } = form.formState;
 
   function showError(error) {

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -27,7 +27,7 @@ export function PhotoRecipients() {
   const { stores } = useRuntime();
   const recipients = useAppStore("settings", (state) => state.photoRecipients);
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(createRecipientFormSchema(recipients)),
+    resolver: valibotResolver(createRecipientFormSchema(recipients)),
     defaultValues: { addresses: "" },
   });
   const { isDirty } = formState;

@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import * as v from "valibot";
 
 import {
   Banner,
@@ -28,14 +28,14 @@ import { DEFAULT_SIREN_KEYWORD } from "~/stores/schemas";
 
 import { ReceiverSettings } from "./ReceiverSettings";
 
-const resolver = zodResolver(z.object({ keyword: sirenKeywordSchema }));
+const resolver = valibotResolver(v.object({ keyword: sirenKeywordSchema }));
 const KEYWORD_LIMITS = { min: MIN_KEYWORD_LENGTH, max: MAX_KEYWORD_LENGTH };
 
 export function RemoteSiren() {
   const { t } = useTranslation("sound");
   const { services, stores } = useRuntime();
   const { showSnackbar } = useSnackbar();
-  const reportError = useErrorSnackbar(t("remote.shareFailed"));
+  const reportError = useErrorSnackbar(t("common:shareFailed"));
   const keyword = useAppStore("settings", (state) => state.sirenKeyword);
   const { control, formState, handleSubmit, reset, setValue } = useForm({
     resolver,
