@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
@@ -23,11 +24,14 @@ export function Banner({
   message,
   action,
   onPress,
+  isAnnounced = false,
   style,
   ...props
 }) {
   const { tones } = useAppTheme();
   const isStacked = useIsLargeText();
+  const accessibleName = [title, message].filter(Boolean).join(", ");
+  useAnnouncement(isAnnounced ? accessibleName : null);
   const content = (
     <>
       <Icon name={icon} size={sizes.iconMedium} tone={tone} />
@@ -61,7 +65,7 @@ export function Banner({
     >
       {onPress ? (
         <Touchable
-          label={[title, message].filter(Boolean).join(", ")}
+          label={accessibleName}
           onPress={onPress}
           style={styles.content}
         >

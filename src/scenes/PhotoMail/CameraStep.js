@@ -1,8 +1,6 @@
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useSnackbar } from "~/components";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import { BlockedStep } from "./BlockedStep";
@@ -11,10 +9,13 @@ import { CaptureScreen } from "./CaptureScreen";
 import { PhotoFrame } from "./PhotoFrame";
 import { RecipientsCard } from "./RecipientsCard";
 
-export function CameraStep({ options, onChangeOptions, onCapture }) {
-  const { t } = useTranslation("photoMail");
+export function CameraStep({
+  options,
+  isCapturing,
+  onChangeOptions,
+  onCapture,
+}) {
   const { CameraView } = useRuntime().services.camera;
-  const { showSnackbar } = useSnackbar();
   const isFocused = useIsFocused();
   const cameraRef = useRef(null);
   const [cameraState, setCameraState] = useState("starting");
@@ -22,16 +23,6 @@ export function CameraStep({ options, onChangeOptions, onCapture }) {
 
   // The camera is released under another screen, where the siren may need the torch.
   useFocusEffect(useCallback(() => () => setCameraState("starting"), []));
-
-  async function capturePhoto() {
-    setCameraState("capturing");
-    try {
-      onCapture(await cameraRef.current.takePhoto());
-    } catch {
-      setCameraState("ready");
-      showSnackbar({ message: t("camera.captureFailed") });
-    }
-  }
 
   if (cameraState === "failed") {
     return (
@@ -46,8 +37,8 @@ export function CameraStep({ options, onChangeOptions, onCapture }) {
   const controls = (
     <CameraControls
       isFlashOn={isFlashOn}
-      canCapture={cameraState === "ready"}
-      onCapture={capturePhoto}
+      canCapture={cameraState === "ready" && !isCapturing}
+      onCapture={() => onCapture(cameraRef.current)}
       onToggleFlash={() => onChangeOptions({ facing, isFlashOn: !isFlashOn })}
       onFlip={() =>
         onChangeOptions({

@@ -1,6 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
-import { pressButton } from "../../../dev/testing/alertActions";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import {
   openPhotoMail,
   queryShutter,
@@ -8,6 +8,7 @@ import {
 } from "../../../dev/testing/photoMailSteps";
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
 
 describe("before the camera", () => {
   it("opens the camera only after sign-in", async () => {
@@ -70,6 +71,7 @@ describe("camera", () => {
 
   it("stays usable after a failed capture", async () => {
     const app = await openPhotoMail();
+    jest.spyOn(console, "error").mockImplementation(() => {});
     app.camera.setSwitches({ failure: "capture" });
 
     await pressButton("Take photo");
@@ -87,5 +89,35 @@ describe("camera", () => {
     await app.goBack();
 
     expect(queryShutter()).toBeEnabled();
+  });
+});
+
+describe("Back during the capture", () => {
+  // Synchronous presses all precede the resolution of the capture's promise.
+  async function pressDuringCapture(buttonNames) {
+    const app = await openPhotoMail();
+    for (const name of ["Take photo", ...buttonNames])
+      fireEvent.press(screen.getByRole("button", { name }));
+    await advanceTime(0);
+    return app;
+  }
+
+  it("asks before the photo is discarded", async () => {
+    await pressDuringCapture(["Back"]);
+
+    expect(screen.getByText("Discard this photo?")).toBeOnTheScreen();
+  });
+
+  it("previews the photo when it is kept", async () => {
+    await pressDuringCapture(["Back", "Keep the photo"]);
+
+    expect(screen.getByRole("button", { name: "Send photo" })).toBeEnabled();
+  });
+
+  it("leaves no file when the photo is discarded", async () => {
+    const app = await pressDuringCapture(["Back", "Discard"]);
+
+    expect(app.getRouteName()).toBe("Home");
+    expect(app.camera.captures).toMatchObject([{ isDeleted: true }]);
   });
 });

@@ -1,51 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 
 import { Banner, Button, Screen } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
-import { useRuntime } from "~/hooks/useRuntime";
-import { fitPhotoSize } from "~/photoMail/fitPhotoSize";
-import { logError } from "~/runtime/logError";
 
-import { DiscardPhotoDialog } from "./DiscardPhotoDialog";
 import { PhotoFrame } from "./PhotoFrame";
 import { RecipientsCard } from "./RecipientsCard";
 
-export function PreviewStep({ photo, onRetake, onQueued }) {
+/** `draft` is the result of `usePhotoDraft`. */
+export function PreviewStep({ draft }) {
   const { t } = useTranslation("photoMail");
   const navigation = useNavigation();
-  const { services, photoMail } = useRuntime();
   const isOnline = useAppStore("device", (state) => state.isOnline);
   const hasRecipients = useAppStore(
     "settings",
     (state) => state.photoRecipients.length > 0,
   );
-  const [saveState, setSaveState] = useState("idle");
-
-  function deleteCapture() {
-    photo.deleteFile().catch(logError);
-  }
-
-  function retakePhoto() {
-    deleteCapture();
-    onRetake();
-  }
-
-  async function sendPhoto() {
-    setSaveState("saving");
-    try {
-      const fileName = await services.photos.save({
-        uri: photo.uri,
-        ...fitPhotoSize(photo),
-      });
-      onQueued(photoMail.sendPhoto(fileName));
-      deleteCapture();
-    } catch {
-      setSaveState("failed");
-    }
-  }
+  const { status, photo, sendPhoto, clearDraft } = draft;
 
   const footer = (
     <>
@@ -53,7 +25,7 @@ export function PreviewStep({ photo, onRetake, onQueued }) {
         <Button
           icon="send"
           label={t("preview.send")}
-          isLoading={saveState === "saving"}
+          isLoading={status === "saving"}
           onPress={sendPhoto}
         />
       ) : (
@@ -67,16 +39,16 @@ export function PreviewStep({ photo, onRetake, onQueued }) {
         variant="outlined"
         icon="camera-retake-outline"
         label={t("preview.retake")}
-        isDisabled={saveState === "saving"}
-        onPress={retakePhoto}
+        isDisabled={status === "saving"}
+        onPress={clearDraft}
       />
     </>
   );
 
   return (
     <Screen title={t("title")} footer={footer}>
-      {saveState === "failed" && (
-        <Banner role="alert" tone="error" message={t("preview.saveFailed")} />
+      {status === "saveFailed" && (
+        <Banner isAnnounced tone="error" message={t("preview.saveFailed")} />
       )}
       {!isOnline && (
         <Banner tone="warning" icon="wifi-off" message={t("preview.offline")} />
@@ -91,10 +63,6 @@ export function PreviewStep({ photo, onRetake, onQueued }) {
         />
       </PhotoFrame>
       <RecipientsCard lineCount={3} />
-      <DiscardPhotoDialog
-        isSaving={saveState === "saving"}
-        onDiscard={deleteCapture}
-      />
     </Screen>
   );
 }

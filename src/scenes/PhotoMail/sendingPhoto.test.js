@@ -11,6 +11,7 @@ import {
 } from "../../../dev/testing/photoMailSteps";
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
 
 describe("preview", () => {
   it("deletes the capture on Retake", async () => {
@@ -81,6 +82,7 @@ describe("preview", () => {
 
   it("keeps the photo when it cannot be saved", async () => {
     const app = await openPhotoMail();
+    jest.spyOn(console, "error").mockImplementation(() => {});
     app.phone.photos.setSaveFailure(true);
 
     await sendPhoto();
