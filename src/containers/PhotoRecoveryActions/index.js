@@ -10,7 +10,7 @@ import { spacing } from "~/theme";
 
 /** The actions for an unsent photo: Sign in or Retry after a failure, and Share. */
 export function PhotoRecoveryActions({ entry, size }) {
-  const { t } = useTranslation("photoMail");
+  const { t } = useTranslation("common");
   const navigation = useNavigation();
   const { services, photoMail } = useRuntime();
   const reportError = useErrorSnackbar(t("shareFailed"));
@@ -23,12 +23,12 @@ export function PhotoRecoveryActions({ entry, size }) {
   const retryProps = needsSignIn
     ? {
         icon: "login",
-        label: t("common:signIn"),
+        label: t("signIn"),
         onPress: () => navigation.navigate("SignIn"),
       }
     : {
         icon: "refresh",
-        label: t("common:retry"),
+        label: t("retry"),
         onPress: () => photoMail.retryPhoto(entry.id),
       };
 
@@ -39,7 +39,7 @@ export function PhotoRecoveryActions({ entry, size }) {
         variant="tonal"
         size={size}
         icon="share-variant"
-        label={t("common:share")}
+        label={t("share")}
         style={styles.button}
         onPress={sharePhoto}
       />

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "~/components";
 import { selectUnsentAllClear } from "~/alert/selectUnsentAllClear";
+import { Banner } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useNow } from "~/hooks/useNow";
 

@@ -8,6 +8,7 @@ import { useAppStore } from "~/hooks/useAppStore";
 import { useIsLargeText } from "~/hooks/useIsLargeText";
 
 import { ActiveAlertBanner } from "./ActiveAlertBanner";
+import { FailedPhotoBanner } from "./FailedPhotoBanner";
 import { HomeHeader } from "./HomeHeader";
 import { ToolTiles } from "./ToolTiles";
 import { UnsentAllClearBanner } from "./UnsentAllClearBanner";
@@ -28,6 +29,7 @@ export function Home({ navigation }) {
         <>
           <UnsentAllClearBanner />
           <ReadinessBanner />
+          <FailedPhotoBanner />
         </>
       )}
       <CheckInBanner />
