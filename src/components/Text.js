@@ -1,7 +1,8 @@
-import { Text as NativeText } from "react-native";
+import { PixelRatio, Text as NativeText } from "react-native";
 
 import { fontFamilies, maxFontScales, typography, useAppTheme } from "~/theme";
 
+import { addEmailBreaks } from "./addEmailBreaks";
 import { getToneColor } from "./toneColor";
 
 export function Text({
@@ -11,9 +12,15 @@ export function Text({
   weight,
   align,
   style,
+  children,
   ...props
 }) {
   const theme = useAppTheme();
+  // Selectable text stays as it is, so that a copied address is valid.
+  const content =
+    typeof children === "string" && !props.selectable
+      ? addEmailBreaks(children, PixelRatio.getFontScale())
+      : children;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant]}
@@ -24,6 +31,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }
