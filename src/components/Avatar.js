@@ -6,7 +6,7 @@ import { Text } from "./Text";
 
 const HASH_MODULUS = 1009;
 
-export function Avatar({ name, size = sizes.avatar }) {
+export function Avatar({ name }) {
   const { avatars } = useAppTheme();
   const characters = [...name.trim()];
   const nameHash = characters.reduce(
@@ -15,18 +15,12 @@ export function Avatar({ name, size = sizes.avatar }) {
   );
   const { text, container } = avatars[nameHash % avatars.length];
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor: container },
-      ]}
-    >
+    <View aria-hidden style={[styles.avatar, { backgroundColor: container }]}>
       <Text
+        variant="subtitle"
         weight="bold"
         color={text}
         allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >
         {characters[0]?.toUpperCase()}
       </Text>
@@ -36,6 +30,8 @@ export function Avatar({ name, size = sizes.avatar }) {
 
 const styles = StyleSheet.create({
   avatar: {
+    width: sizes.avatar,
+    height: sizes.avatar,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,

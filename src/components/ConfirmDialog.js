@@ -39,6 +39,7 @@ export function ConfirmDialog({
         ]}
       >
         <ScrollView
+          tabIndex={0}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
         >
@@ -54,27 +55,27 @@ export function ConfirmDialog({
           </Text>
           {message ? <Text tone="muted">{message}</Text> : null}
           {children}
-          <View style={styles.actions}>
-            <Button
-              variant={isDestructive ? "danger" : "primary"}
-              label={confirmLabel}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
-            {secondaryAction && (
-              <Button
-                variant="tonal"
-                style={styles.secondaryAction}
-                {...secondaryAction}
-              />
-            )}
-            <Button
-              variant="text"
-              label={cancelLabel ?? t("cancel")}
-              onPress={onDismiss}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant={isDestructive ? "danger" : "primary"}
+            label={confirmLabel}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          {secondaryAction && (
+            <Button
+              variant="tonal"
+              style={styles.secondaryAction}
+              {...secondaryAction}
+            />
+          )}
+          <Button
+            variant="text"
+            label={cancelLabel ?? t("cancel")}
+            onPress={onDismiss}
+          />
+        </View>
       </View>
     </Overlay>
   );
@@ -93,7 +94,11 @@ const styles = StyleSheet.create({
     maxHeight: "85%",
     borderRadius: radii.sheet,
   },
-  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
+  content: { padding: spacing.xl, paddingBottom: spacing.sm, gap: spacing.md },
   secondaryAction: { marginTop: spacing.xs },
-  actions: { gap: spacing.xs, marginTop: spacing.sm },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
 });

@@ -1,12 +1,11 @@
 import Svg, { Circle, Path } from "react-native-svg";
 
-import { sizes, useAppTheme } from "~/theme";
+import { useAppTheme } from "~/theme";
 import flareMark from "~/theme/flareMark.json";
 
-export function FlareMark({ size = sizes.icon, color }) {
+export function FlareMark({ size }) {
   const { colors } = useAppTheme();
   const { viewBoxSize, coreRadius, rayWidth, raysPath } = flareMark;
-  const markColor = color ?? colors.sos;
   return (
     <Svg
       aria-hidden
@@ -18,11 +17,11 @@ export function FlareMark({ size = sizes.icon, color }) {
         cx={viewBoxSize / 2}
         cy={viewBoxSize / 2}
         r={coreRadius}
-        fill={markColor}
+        fill={colors.sos}
       />
       <Path
         d={raysPath}
-        stroke={markColor}
+        stroke={colors.sos}
         strokeWidth={rayWidth}
         strokeLinecap="round"
       />

@@ -5,10 +5,10 @@ import { radii, sizes } from "~/theme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-export function IconButton({ icon, size, tone, color, style, ...props }) {
+export function IconButton({ icon, tone, style, ...props }) {
   return (
     <Touchable style={[styles.button, style]} {...props}>
-      <Icon name={icon} size={size} tone={tone} color={color} />
+      <Icon name={icon} tone={tone} />
     </Touchable>
   );
 }

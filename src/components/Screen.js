@@ -19,7 +19,6 @@ import { SnackbarOutlet } from "./Snackbar";
 export function Screen({
   title,
   hasBackButton = true,
-  onBack,
   actions,
   header,
   footer,
@@ -75,7 +74,6 @@ export function Screen({
               <ScreenHeader
                 title={title}
                 hasBackButton={hasBackButton}
-                onBack={onBack}
                 actions={actions}
                 tone={gradient ? "onColor" : "default"}
               />

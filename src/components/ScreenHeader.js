@@ -8,7 +8,7 @@ import { sizes, spacing } from "~/theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
-export function ScreenHeader({ title, hasBackButton, onBack, actions, tone }) {
+export function ScreenHeader({ title, hasBackButton, actions, tone }) {
   const { t } = useTranslation("common");
   const navigation = useContext(NavigationContext);
   return (
@@ -18,7 +18,7 @@ export function ScreenHeader({ title, hasBackButton, onBack, actions, tone }) {
           icon="arrow-left"
           label={t("back")}
           tone={tone}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
       )}
       <View style={[styles.title, !hasBackButton && styles.leadingTitle]}>

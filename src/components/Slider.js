@@ -3,16 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { sizes, useAppTheme } from "~/theme";
 
-export function Slider({
-  label,
-  value,
-  valueText,
-  min,
-  max,
-  step = 1,
-  style,
-  ...props
-}) {
+export function Slider({ label, value, valueText, min, max, style, ...props }) {
   const { colors } = useAppTheme();
   return (
     <CommunitySlider
@@ -26,7 +17,7 @@ export function Slider({
       value={value}
       minimumValue={min}
       maximumValue={max}
-      step={step}
+      step={1}
       minimumTrackTintColor={colors.primary}
       maximumTrackTintColor={colors.switchOff}
       thumbTintColor={colors.primary}

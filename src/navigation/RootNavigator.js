@@ -3,7 +3,6 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { useIncomingAlertNavigation } from "~/hooks/useIncomingAlertNavigation";
 import { useReduceMotion } from "~/hooks/useReduceMotion";
 import { useRuntime } from "~/hooks/useRuntime";
 import { useAppTheme } from "~/theme";
@@ -11,6 +10,7 @@ import { useAppTheme } from "~/theme";
 import { navigationRef } from "./navigationRef";
 import { ROUTES } from "./routes";
 import { useAlertNavigation } from "./useAlertNavigation";
+import { useIncomingAlertNavigation } from "./useIncomingAlertNavigation";
 
 const Stack = createStackNavigator();
 
@@ -30,7 +30,7 @@ export function RootNavigator() {
   );
 
   useAlertNavigation(isReady);
-  useIncomingAlertNavigation(navigationRef);
+  useIncomingAlertNavigation();
 
   return (
     <NavigationContainer

@@ -1,3 +1,4 @@
+import { getInformedContactIds, listUnsentAllClears } from "~/alert/allClears";
 import {
   countAlertedContacts,
   getAlertState,
@@ -5,8 +6,6 @@ import {
 } from "~/alert/selectors";
 import { isPending } from "~/delivery/delivery";
 import { formatClockTime } from "~/i18n/formatTime";
-
-import { getInformedContactIds, listUnsentAllClears } from "~/alert/allClears";
 
 const END_APPEARANCES = {
   cancelled: { tone: "neutral", icon: "close-circle-outline" },

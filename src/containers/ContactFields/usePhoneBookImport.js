@@ -74,7 +74,7 @@ export function usePhoneBookImport(onDraft) {
     <>
       {problem && (
         <Banner
-          role="alert"
+          isAnnounced
           tone="warning"
           title={t(`phoneBook.${problem}.title`)}
           message={t(`phoneBook.${problem}.message`)}

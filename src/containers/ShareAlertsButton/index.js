@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, useSnackbar } from "~/components";
+import { Button } from "~/components";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import { formatAlertReport } from "./formatAlertReport";
@@ -8,9 +9,9 @@ import { formatAlertReport } from "./formatAlertReport";
 export function ShareAlertsButton({ alerts, label }) {
   const { t, i18n } = useTranslation("alert");
   const { engine, services } = useRuntime();
-  const { showSnackbar } = useSnackbar();
+  const reportError = useErrorSnackbar(t("common:shareFailed"));
 
-  async function shareAlerts() {
+  function shareAlerts() {
     const reports = alerts.map((alert) =>
       formatAlertReport(alert, {
         alertText: engine.getAlertText(alert),
@@ -18,11 +19,7 @@ export function ShareAlertsButton({ alerts, label }) {
         language: i18n.language,
       }),
     );
-    try {
-      await services.sharing.shareText(reports.join("\n\n"));
-    } catch {
-      showSnackbar({ message: t("history.shareFailed") });
-    }
+    services.sharing.shareText(reports.join("\n\n")).catch(reportError);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, within } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
 import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
@@ -57,6 +58,17 @@ it("stays signed in and says so when the deletion fails", async () => {
     screen.getByText(/^We couldn't confirm the deletion/),
   ).toBeOnTheScreen();
   expect(app.stores.account.getState().email).toBe("alex@example.com");
+});
+
+it("announces a failed deletion", async () => {
+  await openAccount({ isOnline: false });
+
+  await pressButton("Delete account");
+  await confirmDialog("Delete account");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^We couldn't confirm the deletion/),
+  );
 });
 
 it("does not report a deletion when the token was revoked", async () => {

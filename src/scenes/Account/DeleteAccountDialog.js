@@ -9,6 +9,7 @@ export function DeleteAccountDialog({ onDismiss }) {
   const { account } = useRuntime();
   const { showSnackbar } = useSnackbar();
   const [requestState, setRequestState] = useState("idle");
+  const hasFailed = ["failed", "revoked"].includes(requestState);
 
   async function deleteAccount() {
     setRequestState("pending");
@@ -27,15 +28,15 @@ export function DeleteAccountDialog({ onDismiss }) {
       isDestructive
       icon="delete-outline"
       title={t("deleteAccount.title")}
-      message={t("deleteAccount.message")}
+      message={!hasFailed && t("deleteAccount.message")}
       confirmLabel={t("deleteAccount.action")}
       isLoading={requestState === "pending"}
       onConfirm={deleteAccount}
       onDismiss={onDismiss}
     >
-      {["failed", "revoked"].includes(requestState) && (
+      {hasFailed && (
         <Banner
-          role="alert"
+          isAnnounced
           tone="error"
           message={t(`deleteAccount.${requestState}`)}
         />

@@ -2,11 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
 export function SmsPermissionWarning({ alertId, deliveries }) {
   const { t } = useTranslation("alert");
   const { deviceMonitor, engine } = useRuntime();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const permission = useAppStore(
     "device",
     (state) => state.permissions.sendSms,
@@ -27,7 +29,7 @@ export function SmsPermissionWarning({ alertId, deliveries }) {
   );
   const action = {
     label: t(permission === "blocked" ? "common:openSettings" : "common:allow"),
-    onPress: allowTexts,
+    onPress: () => allowTexts().catch(reportError),
   };
   return (
     <Banner

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { listAllClears } from "~/alert/allClears";
 import { countAlertedContacts } from "~/alert/selectors";
 import { Button, Screen, Section, Text } from "~/components";
 import { AlertSummary } from "~/containers/AlertSummary";
-import { listAllClears } from "~/alert/allClears";
 import { DeliveryList } from "~/containers/DeliveryList";
 import { EndAlertActions } from "~/containers/EndAlertActions";
 import { MissingAlert } from "~/containers/MissingAlert";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import {
   MAX_CHECK_IN_DURATION_MS,
@@ -25,6 +25,15 @@ export function DurationPicker({ durationMs, caption, onChange }) {
   const { t } = useTranslation("checkIn");
   const { tones } = useAppTheme();
   const buttonStyle = { backgroundColor: tones.info.container };
+
+  function stepDuration(offsetMs) {
+    onChange(durationMs + offsetMs);
+    // The focus stays on the button, and iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(
+      formatDuration(durationMs + offsetMs, t),
+    );
+  }
+
   return (
     <Card isPadded style={styles.card}>
       <View style={styles.stepper}>
@@ -34,9 +43,9 @@ export function DurationPicker({ durationMs, caption, onChange }) {
           label={t("duration.decrease")}
           isDisabled={durationMs <= MIN_CHECK_IN_DURATION_MS}
           style={buttonStyle}
-          onPress={() => onChange(durationMs - getStepMs(durationMs - 1))}
+          onPress={() => stepDuration(-getStepMs(durationMs - 1))}
         />
-        <View aria-live="polite" style={styles.value}>
+        <View style={styles.value}>
           <Text testID="duration" variant="headline" align="center">
             {formatDuration(durationMs, t)}
           </Text>
@@ -50,7 +59,7 @@ export function DurationPicker({ durationMs, caption, onChange }) {
           label={t("duration.increase")}
           isDisabled={durationMs >= MAX_CHECK_IN_DURATION_MS}
           style={buttonStyle}
-          onPress={() => onChange(durationMs + getStepMs(durationMs))}
+          onPress={() => stepDuration(getStepMs(durationMs))}
         />
       </View>
       <SegmentedControl

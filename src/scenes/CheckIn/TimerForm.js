@@ -13,6 +13,7 @@ import {
   formatDueTime,
   MINUTE_MS,
 } from "~/containers/CheckInBanner/formatTimer";
+import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
 import { useRuntime } from "~/hooks/useRuntime";
 
 import { CheckInPlan } from "./CheckInPlan";
@@ -26,6 +27,7 @@ const MAX_NOTE_LENGTH = 300;
 export function TimerForm({ notice, nowMs }) {
   const { t, i18n } = useTranslation("checkIn");
   const { checkIn, deviceMonitor, services, stores } = useRuntime();
+  const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
   const [durationMs, setDurationMs] = useState(DEFAULT_DURATION_MS);
   const [note, setNote] = useState("");
   const [isAlarmDialogVisible, setIsAlarmDialogVisible] = useState(false);
@@ -33,11 +35,11 @@ export function TimerForm({ notice, nowMs }) {
   const isNoteTooLong = note.trim().length > MAX_NOTE_LENGTH;
   const deadlineMs = nowMs + durationMs;
 
-  async function startTimer() {
+  function startTimer() {
     checkIn.startCheckIn({ durationMs, note });
     // The reminders are scheduled again once the permission is granted.
     if (stores.device.getState().permissions.notifications === "undetermined")
-      await deviceMonitor.requestPermission("notifications");
+      deviceMonitor.requestPermission("notifications").catch(reportError);
   }
 
   function submitForm() {
@@ -48,7 +50,7 @@ export function TimerForm({ notice, nowMs }) {
 
   function openAlarmSettings() {
     setIsAlarmDialogVisible(false);
-    return services.restrictions.openSettings("exactAlarms");
+    services.restrictions.openSettings("exactAlarms").catch(reportError);
   }
 
   return (

@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { selectRunningCheckIn } from "~/checkIn/selectors";
 
 import { CONTACTS } from "../../../dev/sampleData";
-import { pressButton } from "../../../dev/testing/alertActions";
+import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 const NO_EXACT_ALARMS = {
@@ -51,6 +52,16 @@ it.each([
     expect(screen.getByRole("button", { name })).toBeDisabled();
   },
 );
+
+it("announces the duration after a step", async () => {
+  await renderForm();
+
+  await pressButton("More time");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "35 min",
+  );
+});
 
 it("refuses a note of 301 characters", async () => {
   const app = await renderForm();
@@ -154,18 +165,36 @@ describe("who is told", () => {
 });
 
 describe("system checks", () => {
+  async function openAlarmSettings() {
+    const dialog = within(screen.getByTestId("confirm-dialog"));
+    fireEvent.press(dialog.getByRole("button", { name: "Open settings" }));
+    await advanceTime(0);
+  }
+
   it("leads to the exact alarm setting instead of starting", async () => {
     const app = await renderForm(NO_EXACT_ALARMS);
 
     await pressButton("Start timer");
-    fireEvent.press(
-      within(screen.getByTestId("confirm-dialog")).getByRole("button", {
-        name: "Open settings",
-      }),
-    );
+    await openAlarmSettings();
 
     expect(getCheckIn(app)).toBeNull();
     expect(app.phone.getState().openedSettings).toEqual(["exactAlarms"]);
+  });
+
+  it("reports an exact alarm setting that fails to open", async () => {
+    const app = await renderForm(NO_EXACT_ALARMS);
+    const consoleError = jest
+      .spyOn(console, "error")
+      .mockImplementation(() => {});
+    jest
+      .spyOn(app.services.restrictions, "openSettings")
+      .mockRejectedValue(new Error("No activity handles the intent."));
+    await pressButton("Start timer");
+
+    await openAlarmSettings();
+    consoleError.mockRestore();
+
+    expect(screen.getByText(/^That didn't open/)).toBeOnTheScreen();
   });
 
   it("starts without exact alarms on request, and warns on Home", async () => {

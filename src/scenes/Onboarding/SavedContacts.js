@@ -10,7 +10,7 @@ export function SavedContacts({ contacts }) {
   const { t } = useTranslation("onboarding");
   const { services } = useRuntime();
   const navigation = useNavigation();
-  const reportError = useErrorSnackbar(t("contact.shareFailed"));
+  const reportError = useErrorSnackbar(t("common:shareFailed"));
 
   const shareIntroduction = () =>
     services.sharing.shareText(t("contact.introduction")).catch(reportError);

@@ -28,7 +28,6 @@ export function SoundTestRow() {
         title={t("remote.test.confirmTitle")}
         message={t("remote.test.confirmMessage")}
         confirmLabel={t("siren.start")}
-        cancelLabel={t("common:cancel")}
         onConfirm={startTest}
         onDismiss={() => setIsConfirming(false)}
       />

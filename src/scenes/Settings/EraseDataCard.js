@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { selectActiveAlert } from "~/alert/selectors";
 import { selectBlockingCheckIn } from "~/checkIn/selectors";
-import { Card, ConfirmDialog, FieldMessage, ListRow } from "~/components";
+import { Banner, Card, ConfirmDialog, ListRow } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
 import { logError } from "~/runtime/logError";
@@ -75,13 +75,18 @@ export function EraseDataCard() {
           isDestructive
           icon="trash-can-outline"
           title={t("erase.question")}
-          message={t(hasAccount ? "erase.messageWithAccount" : "erase.message")}
+          message={
+            status !== "failed" &&
+            t(hasAccount ? "erase.messageWithAccount" : "erase.message")
+          }
           confirmLabel={t("erase.confirm")}
           isLoading={status === "erasing"}
           onConfirm={eraseData}
           onDismiss={closeDialog}
         >
-          {status === "failed" && <FieldMessage error={t("erase.failed")} />}
+          {status === "failed" && (
+            <Banner isAnnounced tone="error" message={t("erase.failed")} />
+          )}
         </ConfirmDialog>
       )}
     </Card>

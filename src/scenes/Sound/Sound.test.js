@@ -88,7 +88,11 @@ it("shows a stop from the notification", async () => {
 });
 
 it("shows a failed start, and recovers on a second try", async () => {
+  const consoleError = jest
+    .spyOn(console, "error")
+    .mockImplementation(() => {});
   const app = await renderSiren({ hasSoundFailure: true });
+  consoleError.mockRestore();
   expect(screen.getByText("The siren could not start")).toBeOnTheScreen();
 
   await app.setPhoneState({ hasSoundFailure: false });

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 
 import { usePlayingSoundName } from "~/hooks/usePlayingSoundName";
 import { useRuntime } from "~/hooks/useRuntime";
+import { logError } from "~/runtime/logError";
 
 /**
  * Plays the sound `name` from mount, with the screen kept awake. Leaving stops it, so no
@@ -19,7 +20,10 @@ export function useSoundPlayback(name) {
     () =>
       sound.play(name).then(
         () => setIdleStatus("stopped"),
-        () => setIdleStatus("failed"),
+        (error) => {
+          logError(error);
+          setIdleStatus("failed");
+        },
       ),
     [name, sound],
   );

@@ -9,7 +9,6 @@ import {
   ListRow,
   Screen,
 } from "~/components";
-import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useAppTheme } from "~/theme";
 
 import { RESTORE_ID, usePurchases } from "./usePurchases";
@@ -34,8 +33,6 @@ export function Support() {
     purchaseProduct,
     restorePurchases,
   } = usePurchases();
-  const outcomeMessage = outcome && t(`support.outcomes.${outcome}`);
-  useAnnouncement(outcomeMessage);
 
   if (catalog.products.length === 0) {
     return (
@@ -51,7 +48,11 @@ export function Support() {
       title={t("support.title")}
       footer={
         outcome && (
-          <Banner {...OUTCOME_BANNERS[outcome]} message={outcomeMessage} />
+          <Banner
+            {...OUTCOME_BANNERS[outcome]}
+            isAnnounced
+            message={t(`support.outcomes.${outcome}`)}
+          />
         )
       }
     >

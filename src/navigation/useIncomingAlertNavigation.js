@@ -1,12 +1,14 @@
 import { useEffect } from "react";
 
-import { useRuntime } from "./useRuntime";
+import { useRuntime } from "~/hooks/useRuntime";
+
+import { navigationRef } from "./navigationRef";
 
 /**
  * Opens IncomingAlert when a contact's text has sounded the remote siren: on receipt, at launch
  * and on each return to the foreground. It waits for a countdown, whose Cancel must stay in view.
  */
-export function useIncomingAlertNavigation(navigationRef) {
+export function useIncomingAlertNavigation() {
   const { lifecycle, remoteSiren } = useRuntime().services;
 
   useEffect(() => {
@@ -30,5 +32,5 @@ export function useIncomingAlertNavigation(navigationRef) {
       lifecycle.onChange(openIncomingAlert),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [lifecycle, navigationRef, remoteSiren]);
+  }, [lifecycle, remoteSiren]);
 }
