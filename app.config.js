@@ -14,6 +14,7 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: `${IMAGE_DIRECTORY}/icon.png`,
+  // App Store Connect requires a text for each protected API in the binary, even an unused one.
   locales: {
     en: { ios: permissionTexts.en },
     fr: { ios: permissionTexts.fr },
@@ -37,6 +38,7 @@ module.exports = {
     infoPlist: { LSApplicationQueriesSchemes: ["tel"] },
   },
   plugins: [
+    "./plugins/withAllLanguages",
     "./plugins/withApiUrlCheck",
     "./plugins/withIosCapabilities",
     "./plugins/withRemoteSirenSetting",
@@ -44,7 +46,7 @@ module.exports = {
     [
       "expo-audio",
       {
-        microphonePermission: false,
+        microphonePermission: permissionTexts.en.NSMicrophoneUsageDescription,
         recordAudioAndroid: false,
         // This option also adds an Android service. withIosCapabilities sets the iOS mode alone.
         enableBackgroundPlayback: false,
@@ -54,7 +56,7 @@ module.exports = {
       "expo-camera",
       {
         cameraPermission: permissionTexts.en.NSCameraUsageDescription,
-        microphonePermission: false,
+        microphonePermission: permissionTexts.en.NSMicrophoneUsageDescription,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },
@@ -74,7 +76,7 @@ module.exports = {
           permissionTexts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
         isAndroidBackgroundLocationEnabled: true,
       },
     ],

@@ -100,6 +100,13 @@ describe("default build", () => {
     expect(ios.entitlements).toEqual({});
   });
 
+  it.each(["NSMicrophoneUsageDescription", "NSMotionUsageDescription"])(
+    "declares %s for a library's unused API",
+    (key) => {
+      expect(ios.infoPlist[key]).toContain("Wayflare never");
+    },
+  );
+
   it.each(["en", "fr"])("explains each iOS permission in %s", (language) => {
     // expo-dev-launcher removes the local network key from release builds.
     const usageKeys = Object.keys(ios.infoPlist).filter(
