@@ -11,6 +11,7 @@ jest.mock("expo", () => ({
 jest.mock("@react-native-async-storage/async-storage", () => ({}));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-contacts", () => ({ ContactField: {} }));
+jest.mock("expo-contacts/legacy", () => ({}));
 jest.mock("expo-notifications", () => ({}));
 
 function listMembers(services) {

@@ -29,7 +29,8 @@ async function readFix(getPosition) {
   try {
     const { granted } = await getForegroundPermissionsAsync();
     const position = granted ? await getPosition() : null;
-    return position ? createFix(position) : null;
+    // iOS marks invalid coordinates with a negative accuracy.
+    return position?.coords.accuracy >= 0 ? createFix(position) : null;
   } catch (error) {
     // expo-location rejects when location is switched off or no position is found.
     console.warn("Reading the device position failed", error);

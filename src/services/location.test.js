@@ -51,6 +51,12 @@ it("labels a coarse position as network", async () => {
   });
 });
 
+it("returns null for a position with a negative accuracy", async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue(createPosition(-1));
+
+  await expect(location.getLastKnownFix()).resolves.toBeNull();
+});
+
 it("returns null at the timeout when the request never returns", async () => {
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 

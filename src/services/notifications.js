@@ -13,6 +13,9 @@ const SOS_TASK_NAME = "WayflareSosAction";
 const SOS_CHANNEL_ID = "sos";
 const REMINDER_CHANNEL_ID = "reminder";
 
+// On iOS, expo-notifications rounds a reminder's date down to the second.
+const MIN_REMINDER_DELAY_MS = 2000;
+
 const PRESENTATION_POLL_INTERVAL_MS = 100;
 const MAX_PRESENTATION_POLL_COUNT = 10;
 
@@ -110,7 +113,7 @@ export const notifications = {
 
   async scheduleReminder({ id, atMs, title, body }) {
     // iOS rejects a date in the past and Android drops it, so that reminder is shown at once.
-    const dateTrigger = atMs > Date.now() && {
+    const dateTrigger = atMs - Date.now() >= MIN_REMINDER_DELAY_MS && {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: atMs,
     };

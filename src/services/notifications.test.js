@@ -181,6 +181,7 @@ describe("showSos", () => {
 describe("scheduleReminder", () => {
   it.each([
     [65_000, { channelId: "reminder", type: "date", date: 65_000 }],
+    [5900, { channelId: "reminder" }],
     [4000, { channelId: "reminder" }],
   ])("at 5000 ms, schedules atMs %d as %j", async (atMs, expectedTrigger) => {
     await notifications.scheduleReminder({

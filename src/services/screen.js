@@ -5,7 +5,14 @@ import * as SplashScreen from "expo-splash-screen";
 SplashScreen.preventAutoHideAsync();
 
 export const screen = {
-  setKeepAwake: (isEnabled) =>
-    isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake(),
+  async setKeepAwake(isEnabled) {
+    // On Android, expo-keep-awake stays active after its activity is destroyed, and then ignores
+    // an activation in the next one. Native calls run in order, so this resets it first.
+    await Promise.all([
+      deactivateKeepAwake(),
+      isEnabled && activateKeepAwakeAsync(),
+    ]);
+  },
+
   hideSplash: () => SplashScreen.hideAsync(),
 };
