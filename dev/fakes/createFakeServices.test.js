@@ -42,6 +42,12 @@ describe("sms", () => {
     expect(outcomes).toEqual(["rejected", "sent"]);
   });
 
+  it("sends from the remaining SIM when the second was removed", async () => {
+    const services = createFakeServices({ simCount: 1 });
+
+    expect(await sendTexts(services, { simIndex: 1 })).toEqual(["sent"]);
+  });
+
   it("counts failed hand-offs towards the limit of 30 parts in 60 s", async () => {
     const services = createFakeServices({ nextSmsOutcomes: ["noService"] });
 
@@ -69,6 +75,31 @@ describe("sms", () => {
       { attemptId: "attempt-0", outcome: "sent", simCount: 1 },
     ]);
   });
+});
+
+it("does not grant background location when location is refused", async () => {
+  const { permissions } = createFakeServices({
+    permissions: { location: "blocked", backgroundLocation: "undetermined" },
+  });
+
+  expect(await permissions.request("backgroundLocation")).toBe("blocked");
+});
+
+it.each([
+  ["Help #SOSSIREN#", "siren"],
+  ["TEST - Help #SOSSIREN#", null],
+])("plays, for the incoming text %p, the sound %p", (text, expectedSound) => {
+  const { phone } = createFakeServices({
+    remoteSirenConfig: {
+      senders: "anyone",
+      keyword: "#SOSSIREN#",
+      contacts: [],
+    },
+  });
+
+  phone.receiveText({ phone: "+33639980001", text });
+
+  expect(phone.getState().playingSound).toBe(expectedSound);
 });
 
 describe("a killed process", () => {

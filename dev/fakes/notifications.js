@@ -5,7 +5,9 @@ export function createFakeNotifications(phone) {
   const isAllowed = () => getState().permissions.notifications === "granted";
 
   function cancelReminder(id) {
-    const reminders = getState().reminders.filter((r) => r.id !== id);
+    const reminders = getState().reminders.filter(
+      (reminder) => reminder.id !== id,
+    );
     setState({ reminders });
   }
 

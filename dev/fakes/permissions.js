@@ -15,6 +15,11 @@ export function createFakePermissions(phone) {
 
   function request(name) {
     const status = getStatus(name);
+    if (name === "backgroundLocation" && status !== "unavailable") {
+      const locationStatus =
+        getStatus("location") === "granted" ? "granted" : request("location");
+      if (locationStatus !== "granted") return locationStatus;
+    }
     phone.addRecord("permissionRequests", name);
     if (!["undetermined", "denied"].includes(status)) return status;
     const answer = phone.getState().permissionAnswer;

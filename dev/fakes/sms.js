@@ -35,7 +35,7 @@ export function createFakeSms(phone, appProcess) {
   function takeOutcome({ phone: recipient, simIndex, partCount }) {
     const state = getState();
     if (state.permissions.sendSms !== "granted") return "noPermission";
-    if (simIndex >= state.simCount) return "noSim";
+    if (state.simCount === 0) return "noSim";
     if (countRecentParts(state.smsAttempts) + partCount > PART_LIMIT) {
       return "overLimit";
     }
@@ -45,7 +45,8 @@ export function createFakeSms(phone, appProcess) {
     return (
       nextOutcome ??
       state.smsOutcomeByPhone[recipient] ??
-      state.smsOutcomeBySimIndex[simIndex] ??
+      // Android sends from the last SIM when the requested one has been removed.
+      state.smsOutcomeBySimIndex[Math.min(simIndex, state.simCount - 1)] ??
       state.smsOutcome
     );
   }
@@ -81,9 +82,12 @@ export function createFakeSms(phone, appProcess) {
 
   function deleteReports(reports) {
     const isDeleted = ({ attemptId, outcome }) =>
-      reports.some((r) => r.attemptId === attemptId && r.outcome === outcome);
+      reports.some(
+        (report) =>
+          report.attemptId === attemptId && report.outcome === outcome,
+      );
     setState({
-      smsReports: getState().smsReports.filter((r) => !isDeleted(r)),
+      smsReports: getState().smsReports.filter((report) => !isDeleted(report)),
     });
   }
 

@@ -20,7 +20,6 @@ export function createProcess(store) {
 
   return {
     commandHandler: null,
-    isAlive: () => isAlive,
     kill() {
       isAlive = false;
     },

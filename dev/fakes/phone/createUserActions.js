@@ -3,6 +3,7 @@ import { createUuid } from "./createUuid";
 const POWER_PRESS_COUNT = 5;
 const POWER_WINDOW_MS = 3000;
 const NATIONAL_DIGIT_COUNT = 9;
+const TEST_PREFIX_PATTERN = /^\s*TEST [-–]/;
 
 function isSameNumber(first, second) {
   const getSuffix = (phone) =>
@@ -71,7 +72,8 @@ export function createUserActions(phone) {
       const hasKeyword = text
         .toLowerCase()
         .includes(config.keyword.toLowerCase());
-      if (!isSenderAllowed || isMuted || !hasKeyword) return;
+      const isTest = TEST_PREFIX_PATTERN.test(text);
+      if (!isSenderAllowed || isMuted || !hasKeyword || isTest) return;
       setState({
         playingSound: "siren",
         incomingAlert: {

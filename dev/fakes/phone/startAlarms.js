@@ -46,7 +46,9 @@ export function startAlarms(phone) {
 
   function showReminder(reminder) {
     const { reminders, permissions } = phone.getState();
-    phone.setState({ reminders: reminders.filter((r) => r !== reminder) });
+    phone.setState({
+      reminders: reminders.filter((other) => other !== reminder),
+    });
     if (permissions.notifications === "granted") {
       phone.addRecord("shownReminders", reminder);
     }
