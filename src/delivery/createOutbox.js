@@ -1,3 +1,19 @@
+import { hasOpenOutcome, isOpenOnServer } from "./delivery";
+
+// An entry is replaced, never mutated, so its result stays valid.
+const isArchivedByEntry = new WeakMap();
+
+/** Tells whether `entry` has ended, with nothing left to send, cancel or confirm. */
+function isArchived(entry) {
+  if (!isArchivedByEntry.has(entry)) {
+    const hasOpenDelivery = entry.deliveries.some(
+      (delivery) => hasOpenOutcome(delivery) || isOpenOnServer(delivery),
+    );
+    isArchivedByEntry.set(entry, Boolean(entry.endedAt) && !hasOpenDelivery);
+  }
+  return isArchivedByEntry.get(entry);
+}
+
 /** Returns the entries of one `type` from the outbox store's state, newest first. */
 export function selectEntries({ entries }, type) {
   return Object.values(entries)
@@ -8,6 +24,7 @@ export function selectEntries({ entries }, type) {
 /** The operations on the outbox store. Updating something that was removed does nothing. */
 export function createOutbox(store) {
   const getEntry = (entryId) => store.getState().entries[entryId];
+  const listEntries = () => Object.values(store.getState().entries);
 
   function putEntry(entry) {
     store.setState(({ entries }) => ({
@@ -39,7 +56,7 @@ export function createOutbox(store) {
 
     /** Entries are ordered by a sequence number, because the phone's clock can be set back. */
     addEntry(entry) {
-      const sequenceNumbers = Object.values(store.getState().entries).map(
+      const sequenceNumbers = listEntries().map(
         (other) => other.sequenceNumber,
       );
       putEntry({
@@ -69,15 +86,23 @@ export function createOutbox(store) {
       );
     },
 
-    /** Returns `{ entry, delivery }` for every delivery that satisfies `predicate(delivery, entry)`. */
-    findDeliveries(predicate) {
-      const matches = [];
-      for (const entry of Object.values(store.getState().entries)) {
-        for (const delivery of entry.deliveries) {
-          if (predicate(delivery, entry)) matches.push({ entry, delivery });
-        }
-      }
-      return matches;
-    },
+    /** Returns the entry that holds the delivery, archived or not. */
+    findEntryByDeliveryId: (deliveryId) =>
+      listEntries().find(({ deliveries }) =>
+        deliveries.some(({ id }) => id === deliveryId),
+      ),
+
+    /**
+     * Returns `{ entry, delivery }` for every delivery that satisfies `predicate(delivery, entry)`.
+     * Archived entries are skipped, so that a long history does not slow the queue.
+     */
+    findDeliveries: (predicate) =>
+      listEntries()
+        .filter((entry) => !isArchived(entry))
+        .flatMap((entry) =>
+          entry.deliveries
+            .filter((delivery) => predicate(delivery, entry))
+            .map((delivery) => ({ entry, delivery })),
+        ),
   };
 }

@@ -49,11 +49,16 @@ export function createSmsSender({
 
   function applyReport(report) {
     const { deliveryId } = parseAttemptId(report.attemptId);
-    const [match] = outbox.findDeliveries(({ id }) => id === deliveryId);
+    const entry = outbox.findEntryByDeliveryId(deliveryId);
     const changes =
-      match && getReportChanges(match.delivery, report, Date.now());
+      entry &&
+      getReportChanges(
+        outbox.getDelivery(entry.id, deliveryId),
+        report,
+        Date.now(),
+      );
     if (!changes) return;
-    outbox.updateDelivery(match.entry.id, deliveryId, changes);
+    outbox.updateDelivery(entry.id, deliveryId, changes);
 
     if (report.outcome === "noPermission") {
       // Android refuses before it counts the parts.

@@ -180,6 +180,17 @@ it.each([
   },
 );
 
+it("applies a delivery report that arrives after the alert has ended", async () => {
+  const app = await startAlertScenario({
+    smsOutcome: "delivered",
+    smsReportDelayMs: 3000,
+  });
+  await advanceTime(3000);
+  app.engine.stopAlert();
+  await advanceTime(3000);
+  expect(getFirstDelivery(app).deliveredAt).toBe("2027-01-10T20:47:11.000Z");
+});
+
 it("applies a report that arrives after process death", async () => {
   const app = await startAlertScenario({ smsReportDelayMs: 3000 });
   app.kill();
