@@ -2,12 +2,14 @@ import { isPending } from "~/delivery/delivery";
 
 import {
   countAlertedContacts,
+  getLocationUpdateState,
   isCountingDown,
   selectActiveAlert,
   selectAlerts,
 } from "./selectors";
 
-function getBodyKey({ deliveries }) {
+function getBodyKey(alert, settings) {
+  const { deliveries, updates } = alert;
   if (
     deliveries.some(
       ({ state, error }) => state === "queued" && error === "noService",
@@ -15,13 +17,16 @@ function getBodyKey({ deliveries }) {
   )
     return "waitingForSignal";
   if (deliveries.some(isPending)) return "sending";
-  return deliveries.some(({ state }) => state === "failed")
-    ? "failed"
-    : "updating";
+  if (deliveries.some(({ state }) => state === "failed")) return "failed";
+  if (settings.includeLocation && updates?.lastFix === null) return "locating";
+  return getLocationUpdateState(alert, settings, Date.now()) === "on"
+    ? "updating"
+    : "sending";
 }
 
 /** Returns the foreground service's notification for a busy engine, or null if no alert needs it. */
-export function describeServiceStatus(outboxState, i18n) {
+export function describeServiceStatus({ stores, i18n }) {
+  const outboxState = stores.outbox.getState();
   const t = i18n.getFixedT(null, "message", "notification");
   const alert =
     selectActiveAlert(outboxState) ??
@@ -45,7 +50,7 @@ export function describeServiceStatus(outboxState, i18n) {
       alert.endedAt === null
         ? t("progress", { alertedCount, count: contactCount })
         : t("finishing"),
-    body: t(getBodyKey(alert)),
+    body: t(getBodyKey(alert, stores.settings.getState())),
     cancelAction: null,
     countdownEndsAtMs: null,
   };

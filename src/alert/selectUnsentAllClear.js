@@ -1,7 +1,7 @@
-import { selectAlerts } from "~/alert/selectors";
 import { DELIVERY_LIFETIME_MS, isPending } from "~/delivery/delivery";
 
 import { listUnsentAllClears } from "./allClears";
+import { selectAlerts } from "./selectors";
 
 // An all-clear that expires in the queue is still reported for one more day.
 const MAX_ALERT_AGE_MS = 2 * DELIVERY_LIFETIME_MS;

@@ -12,6 +12,10 @@ const PERMISSION_NAMES = [
   "contacts",
 ];
 
+/** Never rejects: a failed query keeps its previous value. */
+const runRefreshers = (refreshers) =>
+  Promise.all(refreshers.map((refresh) => refresh().catch(logError)));
+
 /** Mirrors the phone's state into the device store. */
 export function createDeviceMonitor({ services, stores }) {
   const { getState } = stores.device;
@@ -36,7 +40,23 @@ export function createDeviceMonitor({ services, stores }) {
     setState({ isOnline: await services.network.isOnline() });
   }
 
+  async function refreshPermission(name) {
+    storePermission(name, await services.permissions.getStatus(name));
+  }
+
+  const triggerRefreshers = [
+    async () =>
+      setState({
+        isSosNotificationShown: await services.notifications.isSosShown(),
+      }),
+    async () =>
+      setState({
+        isPowerButtonRunning: await services.powerButton.isRunning(),
+      }),
+  ];
+
   const refreshers = [
+    ...triggerRefreshers,
     refreshTelephony,
     refreshConnectivity,
     async () =>
@@ -47,27 +67,17 @@ export function createDeviceMonitor({ services, stores }) {
       }),
     async () =>
       setState({ restrictions: await services.restrictions.getStatus() }),
-    async () =>
-      setState({
-        isSosNotificationShown: await services.notifications.isSosShown(),
-      }),
-    async () =>
-      setState({
-        isPowerButtonRunning: await services.powerButton.isRunning(),
-      }),
-    ...PERMISSION_NAMES.map(
-      (name) => async () =>
-        storePermission(name, await services.permissions.getStatus(name)),
-    ),
+    ...PERMISSION_NAMES.map((name) => () => refreshPermission(name)),
   ];
 
   return {
     refreshTelephony,
     refreshConnectivity,
 
-    /** Never rejects: a failed query keeps its previous value. */
+    refreshTriggerStatus: () => runRefreshers(triggerRefreshers),
+
     async refreshDeviceStatus() {
-      await Promise.all(refreshers.map((refresh) => refresh().catch(logError)));
+      await runRefreshers(refreshers);
       setState({ isLoaded: true });
     },
 

@@ -77,9 +77,7 @@ export function createRuntime(services) {
   }
 
   function showServiceStatus(isBusy) {
-    const status = isBusy
-      ? describeServiceStatus(stores.outbox.getState(), i18n)
-      : null;
+    const status = isBusy ? describeServiceStatus(core) : null;
     if (JSON.stringify(status) === shownStatusJson) return;
     shownStatusJson = JSON.stringify(status);
     services.background.setStatus(status).catch(logError);

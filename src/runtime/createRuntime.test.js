@@ -60,6 +60,17 @@ describe("foreground service", () => {
     });
   });
 
+  it("promises no updates while it only waits for the first fix", async () => {
+    const app = await startAlertScenario({
+      position: null,
+      settings: WITHOUT_UPDATES,
+    });
+    await advanceTime(10_000);
+    expect(app.phone.getState().serviceStatus.body).toBe(
+      "Looking for your location, to send it to your contacts.",
+    );
+  });
+
   it("stops when nothing is left to send", async () => {
     const app = await startAlertScenario({ settings: WITHOUT_UPDATES });
     expect(app.phone.getState().serviceStatus).toBeNull();

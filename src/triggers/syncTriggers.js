@@ -59,7 +59,7 @@ export function createTriggerSync({ services, stores, i18n, deviceMonitor }) {
     ];
     // A failed trigger shows as not running after the refresh, and the next run retries it.
     await Promise.all(updates.map((update) => update.catch(logError)));
-    await deviceMonitor.refreshDeviceStatus();
+    await deviceMonitor.refreshTriggerStatus();
   }
 
   function applyTriggers() {
