@@ -54,5 +54,5 @@ export function createAccount({ services, stores, api }) {
     await clearSession();
   }
 
-  return { signIn, renewSession, signOut, deleteAccount, clearSession };
+  return { signIn, renewSession, signOut, deleteAccount };
 }

@@ -1,6 +1,6 @@
 import { getCountryName } from "./countries";
 import { findSimilarNames } from "./findSimilarNames";
-import { normalizeName } from "./normalizeName";
+import { normalizeSearchText } from "./normalizeSearchText";
 import { getSortedCountries } from "./sortCountries";
 
 // Longer than any name.
@@ -31,9 +31,9 @@ const indexesByLanguage = new Map();
 function createIndex(language) {
   const entries = getSortedCountries(language).map((country) => ({
     country,
-    name: normalizeName(getCountryName(country.code, language)),
+    name: normalizeSearchText(getCountryName(country.code, language)),
     names: [country.name, country.frenchName, ...country.aliases].map(
-      normalizeName,
+      normalizeSearchText,
     ),
   }));
   return {
@@ -74,7 +74,7 @@ function removeStopWords(query) {
  */
 export function searchCountries(query, language = "en") {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  const fullQuery = normalizeName(query);
+  const fullQuery = normalizeSearchText(query);
   if (!fullQuery) return getSortedCountries(language);
 
   const index = getIndex(language);

@@ -1,10 +1,10 @@
 import { getCountries, getCountryName } from "./countries";
-import { normalizeName } from "./normalizeName";
+import { normalizeSearchText } from "./normalizeSearchText";
 
 const sortedCountriesByLanguage = new Map();
 
 const getSortKey = ({ code }, language) =>
-  normalizeName(getCountryName(code, language));
+  normalizeSearchText(getCountryName(code, language));
 
 /** Returns every country in the alphabetical order of its name in `language`. */
 export function getSortedCountries(language) {

@@ -163,7 +163,7 @@ it("matches openapi.yaml for the mails that an alert and a photo produce", async
     settings: { photoRecipients: ["sam@example.com"] },
   });
 
-  await app.engine.startAlert({ trigger: "button" });
+  app.engine.startAlert({ trigger: "button" });
   app.photoMail.sendPhoto(
     await app.services.photos.save({ uri: "file:///photo.jpg" }),
   );

@@ -13,7 +13,7 @@ async function startApp(settings) {
 }
 
 async function sendAlert(app, trigger) {
-  await app.engine.startAlert({ trigger });
+  app.engine.startAlert({ trigger });
   await jest.advanceTimersByTimeAsync(6000);
 }
 
@@ -78,7 +78,7 @@ it("is unmuted when the alert is stopped", async () => {
   const app = await startApp();
   await sendAlert(app, "button");
 
-  await app.engine.stopAlert();
+  app.engine.stopAlert();
 
   expect(getConfiguration(app).mutedUntilMs).toBeNull();
 });
@@ -86,7 +86,7 @@ it("is unmuted when the alert is stopped", async () => {
 it("is not muted by a test alert", async () => {
   const app = await startApp();
 
-  await app.engine.startAlert({ trigger: "test" });
+  app.engine.startAlert({ trigger: "test" });
 
   expect(getConfiguration(app).mutedUntilMs).toBeNull();
 });

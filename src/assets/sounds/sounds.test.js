@@ -13,7 +13,10 @@ function readWav(name, directory = SOUND_DIRECTORY) {
 
 function readSamples(name) {
   const pcm = readWav(name).subarray(44);
-  return Array.from({ length: pcm.length / 2 }, (_, index) => pcm.readInt16LE(index * 2) / 32768);
+  return Array.from(
+    { length: pcm.length / 2 },
+    (_, index) => pcm.readInt16LE(index * 2) / 32768,
+  );
 }
 
 function getPeak(samples) {
@@ -27,7 +30,10 @@ function getSpectrum(samples, startSec) {
   const bins = Array.from({ length: 220 }, (_, binIndex) => {
     const step = (2 * Math.PI * binIndex) / WINDOW_LENGTH;
     const correlateWith = (basis) =>
-      frame.reduce((total, sample, index) => total + sample * basis(step * index), 0);
+      frame.reduce(
+        (total, sample, index) => total + sample * basis(step * index),
+        0,
+      );
     return {
       frequencyHz: binIndex * 50,
       magnitude: Math.hypot(correlateWith(Math.cos), correlateWith(Math.sin)),
@@ -68,7 +74,10 @@ describe.each(["siren", "whistle"])("%s.wav", (name) => {
 
   it("equals the output of the generator", () => {
     const outputDirectory = mkdtempSync(join(tmpdir(), "sounds-"));
-    execFileSync(process.execPath, ["scripts/generateSounds.mjs", outputDirectory]);
+    execFileSync(process.execPath, [
+      "scripts/generateSounds.mjs",
+      outputDirectory,
+    ]);
     const generatedWav = readWav(name, outputDirectory);
     rmSync(outputDirectory, { recursive: true });
 
@@ -95,7 +104,9 @@ describe("siren", () => {
     const samples = readSamples("siren");
 
     // At a rising zero crossing, a continuous waveform has odd symmetry.
-    const residuals = [1, 2, 3, 4, 5].map((offset) => samples[offset] + samples.at(-offset));
+    const residuals = [1, 2, 3, 4, 5].map(
+      (offset) => samples[offset] + samples.at(-offset),
+    );
 
     expect(getPeak([samples[0], ...residuals])).toBeLessThan(0.005);
   });
@@ -103,15 +114,22 @@ describe("siren", () => {
 
 describe("whistle", () => {
   it("has two tones near 3 kHz", () => {
-    expect(getStrongestFrequencies("whistle", 0.5, 2).sort()).toEqual([2900, 3150]);
+    expect(getStrongestFrequencies("whistle", 0.5, 2).sort()).toEqual([
+      2900, 3150,
+    ]);
   });
 
   it("has three 1 s blasts and a pause", () => {
     const samples = readSamples("whistle");
     const blockLength = SAMPLE_RATE_HZ / 10;
 
-    const envelope = Array.from({ length: samples.length / blockLength }, (_, index) =>
-      getPeak(samples.slice(index * blockLength, (index + 1) * blockLength)) > 0.5 ? "1" : "0",
+    const envelope = Array.from(
+      { length: samples.length / blockLength },
+      (_, index) =>
+        getPeak(samples.slice(index * blockLength, (index + 1) * blockLength)) >
+        0.5
+          ? "1"
+          : "0",
     ).join("");
 
     expect(envelope).toBe("111111111100011111111110001111111111000000000000");

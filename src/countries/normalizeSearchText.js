@@ -1,5 +1,5 @@
 /** Reduces a name or query to lower-case words without accents or punctuation. */
-export function normalizeName(text) {
+export function normalizeSearchText(text) {
   return text
     .normalize("NFKD")
     .toLowerCase()
