@@ -25,7 +25,7 @@ def publish_task(monkeypatch):
 
 
 @pytest.fixture
-def anonymous(db):
+def anonymous_client(db):
     return APIClient()
 
 
@@ -40,7 +40,7 @@ def smtp(settings):
     handler = ScriptedSmtpHandler()
     controller = Controller(handler, "127.0.0.1", find_free_port(), ready_timeout=30)
     controller.start()
-    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_BACKEND = "core.smtp.SharedTlsContextBackend"
     settings.EMAIL_HOST, settings.EMAIL_PORT = "127.0.0.1", controller.port
     yield handler
     controller.stop()

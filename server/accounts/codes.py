@@ -56,18 +56,18 @@ def send_code(email: str, code: str, language: str) -> None:
 
 def redeem_code(email: str, code: str) -> None:
     with transaction.atomic():
-        stored = SignInCode.objects.select_for_update().filter(email=email).first()
+        stored_code = SignInCode.objects.select_for_update().filter(email=email).first()
         if (
-            stored is None
-            or stored.expires_at <= timezone.now()
-            or stored.attempt_count >= MAX_ATTEMPT_COUNT
+            stored_code is None
+            or stored_code.expires_at <= timezone.now()
+            or stored_code.attempt_count >= MAX_ATTEMPT_COUNT
         ):
             raise ApiError(400, "expired_code", "The code has expired or is used up.", "code")
-        if secrets.compare_digest(stored.digest, _compute_code_digest(email, code)):
-            stored.delete()
+        if secrets.compare_digest(stored_code.digest, _compute_code_digest(email, code)):
+            stored_code.delete()
             return
-        stored.attempt_count += 1
-        stored.save()
+        stored_code.attempt_count += 1
+        stored_code.save()
     # Raised after the commit, so that the attempt stays counted.
     raise ApiError(400, "invalid_code", "The code is incorrect.", "code")
 

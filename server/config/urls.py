@@ -2,7 +2,7 @@ from django.urls import path, register_converter
 from django.urls.converters import UUIDConverter
 
 from accounts.views import AccountView, CodeView, LogoutView, RefreshView, VerifyView
-from core.views import HealthView
+from core.health import HealthView
 from geo.views import IpLocationView
 from relay.block_page import handle_block_page
 from relay.views import MailStatusView, MailView, PhotoMailView

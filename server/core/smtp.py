@@ -1,7 +1,11 @@
 import logging
 import smtplib
+import ssl
+from functools import cache
 
 from django.core.mail import EmailMessage, get_connection
+from django.core.mail.backends.smtp import EmailBackend
+from django.utils.functional import cached_property
 
 logger = logging.getLogger(__name__)
 
@@ -27,6 +31,19 @@ def _get_reply_code(error: OSError) -> int | None:
     if isinstance(error, smtplib.SMTPRecipientsRefused):
         return next(iter(error.recipients.values()))[0]
     return error.smtp_code if isinstance(error, smtplib.SMTPResponseException) else None
+
+
+@cache
+def _get_tls_context() -> ssl.SSLContext:
+    return ssl.create_default_context()
+
+
+class SharedTlsContextBackend(EmailBackend):
+    """Django's backend parses the CA store per instance, which costs more than several messages."""
+
+    @cached_property
+    def ssl_context(self) -> ssl.SSLContext:
+        return _get_tls_context()
 
 
 class SmtpSession:

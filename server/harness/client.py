@@ -31,11 +31,13 @@ class Client:
 
 
 def sign_in(stack: Stack, email: str) -> Client:
-    anonymous = Client(stack.url)
-    anonymous.send_request("POST", "/auth/code", json={"email": email})
+    anonymous_client = Client(stack.url)
+    anonymous_client.send_request("POST", "/auth/code", json={"email": email})
     excerpt = stack.inbox.find_messages(email)[-1].excerpt
     code = re.findall(r"^(\d{6})\r?$", excerpt, re.MULTILINE)[0]
-    response = anonymous.send_request("POST", "/auth/verify", json={"email": email, "code": code})
+    response = anonymous_client.send_request(
+        "POST", "/auth/verify", json={"email": email, "code": code}
+    )
     return Client(stack.url, f"Bearer {response.json()['token']}")
 
 

@@ -13,7 +13,8 @@ import requests
 
 from harness.client import Client, build_alert, build_recipients, sign_in
 from harness.processes import wait_until
-from harness.stack import ALERT_WORKER_CONCURRENCY, Stack, start_stack
+from harness.services import ALERT_WORKER_CONCURRENCY
+from harness.stack import Stack, start_stack
 
 FAULT_TARGETS = ["alerts", "redis", "smtp", "web"]
 RECIPIENTS = build_recipients(5)
@@ -79,8 +80,9 @@ def inject_faults(
         _submit_during_fault(stack, generator.choices(accounts, k=len(batch)), batch, target)
     stack.wait_until_drained(DRAIN_TIMEOUT_SECONDS)
 
-    received = Counter((each.subject, each.recipient) for each in stack.inbox.read_messages())
-    copy_counts = [received[key, recipient] for key in keys for recipient in RECIPIENTS]
+    messages = stack.inbox.read_messages()
+    received_counts = Counter((message.subject, message.recipient) for message in messages)
+    copy_counts = [received_counts[key, recipient] for key in keys for recipient in RECIPIENTS]
     interrupted_count, failed_count = stack.database.execute(
         "SELECT sum(attempt_count - failure_count - 1), sum(failure_count) FROM relay_delivery"
     ).fetchall()[0]

@@ -60,10 +60,10 @@ def measure_relay_behind_photos(stack: Stack, client: Client, photo_count: int) 
     with stack.interrupt_service("photos"), ThreadPoolExecutor(4) as pool:
         list(pool.map(lambda _: post_photo(), range(photo_count)))
 
-    photos = "queue = 'photos' AND state = 'queued'"
-    wait_until(lambda: stack.count_deliveries(photos) < photo_count)
+    queued_photo_condition = "queue = 'photos' AND state = 'queued'"
+    wait_until(lambda: stack.count_deliveries(queued_photo_condition) < photo_count)
     latencies_ms = []
-    while stack.count_deliveries(photos) > 0:
+    while stack.count_deliveries(queued_photo_condition) > 0:
         latencies_ms.append(measure_relay(stack, client))
     return latencies_ms
 
@@ -81,7 +81,8 @@ def measure_burst(clients: list[Client], path: str, request_count: int) -> Burst
         )
         for client in clients
     ]
-    rows = [row for each in processes for row in csv.DictReader(io.StringIO(each.communicate()[0]))]
+    outputs = [process.communicate()[0] for process in processes]
+    rows = [row for output in outputs for row in csv.DictReader(io.StringIO(output))]
     # hey prints no row for a request that got no response.
     accepted_count = sum(row["status-code"] == "202" for row in rows)
     latencies_ms = [float(row["response-time"]) * 1000 for row in rows]

@@ -3,8 +3,8 @@
 from config.settings.production import *
 
 SECURE_SSL_REDIRECT = False
-ROOT_URLCONF = "harness.instrumentation"
-MIDDLEWARE = ["harness.instrumentation.count_queries", *MIDDLEWARE]
+ROOT_URLCONF = "harness.urls"
+MIDDLEWARE = ["harness.middleware.report_query_count", *MIDDLEWARE]
 
 if env.bool("HARNESS_SHORT_DELAYS"):
     MAIL_RETRY_DELAYS_SECONDS = [2] * 8

@@ -18,8 +18,7 @@ from psycopg import sql
 
 from harness.inbox import Inbox
 from harness.processes import SERVER_DIRECTORY, Service, find_free_port, wait_until
-
-ALERT_WORKER_CONCURRENCY = 4
+from harness.services import Ports, build_services
 
 
 @dataclass
@@ -76,50 +75,33 @@ def start_stack(*, short_delays: bool, web_process_count: int = 2) -> Iterator[S
         cleanup.callback(signal.signal, signal.SIGTERM, previous_handler)
         directory = Path(cleanup.enter_context(TemporaryDirectory(prefix="wayflare-harness-")))
         database_url = cleanup.enter_context(_create_database())
-        web_port, smtp_port, redis_port = (find_free_port() for _ in range(3))
+        ports = Ports(web=find_free_port(), smtp=find_free_port(), redis=find_free_port())
         inbox = Inbox(directory / "inbox.jsonl")
         environment = os.environ | {
             "DJANGO_SETTINGS_MODULE": "harness.settings",
             "HARNESS_SHORT_DELAYS": str(short_delays),
             "SECRET_KEY": secrets.token_urlsafe(50),
-            "PUBLIC_URL": f"https://127.0.0.1:{web_port}",
+            "PUBLIC_URL": f"https://127.0.0.1:{ports.web}",
             "TRUSTED_PROXY_COUNT": "0",
             "DATABASE_URL": database_url,
-            "REDIS_URL": f"redis://127.0.0.1:{redis_port}/0",
-            "EMAIL_URL": f"smtp://127.0.0.1:{smtp_port}",
+            "REDIS_URL": f"redis://127.0.0.1:{ports.redis}/0",
+            "EMAIL_URL": f"smtp://127.0.0.1:{ports.smtp}",
             "EMAIL_FROM_ADDRESS": "alerts@wayflare.example",
             "PHOTO_DIRECTORY": str(directory / "photos"),
             "GEOIP_DATABASE_PATH": str(directory / "absent.mmdb"),
             "SIGN_IN_REQUESTS_PER_IP_PER_HOUR": "100000",
-            "WEB_CONCURRENCY": str(web_process_count),
+            "PYTHONUNBUFFERED": "1",
         }
-        migrate = [sys.executable, "manage.py", "migrate", "--verbosity=0"]
-        subprocess.run(migrate, cwd=SERVER_DIRECTORY, env=environment, check=True)
+        migrate_command = [sys.executable, "manage.py", "migrate", "--verbosity=0"]
+        subprocess.run(migrate_command, cwd=SERVER_DIRECTORY, env=environment, check=True)
 
-        python = [sys.executable, "-m"]
-        celery = [*python, "celery", "--app=config"]
-        worker = [*celery, "worker", "--loglevel=info", "--without-mingle", "--without-gossip"]
-        commands_and_ready_texts = {
-            "redis": (
-                ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""],
-                "Ready to accept connections",
-            ),
-            "smtp": ([*python, "harness.inbox", str(smtp_port), str(inbox.path)], "Listening on"),
-            "web": ([*python, "gunicorn", f"--bind=127.0.0.1:{web_port}"], "Booting worker"),
-            "alerts": (
-                [*worker, "-Q", "alerts", "-n", "alerts", "-c", str(ALERT_WORKER_CONCURRENCY)],
-                " ready.",
-            ),
-            "photos": ([*worker, "-Q", "photos", "-n", "photos", "-c", "1"], " ready."),
-            "scheduler": (
-                [*celery, "beat", "--loglevel=info", f"--schedule={directory / 'schedule'}"],
-                "beat: Starting",
-            ),
-        }
-        services = {
-            name: Service(command, environment, directory / f"{name}.log", ready_text)
-            for name, (command, ready_text) in commands_and_ready_texts.items()
-        }
+        services = build_services(
+            ports,
+            environment=environment,
+            directory=directory,
+            inbox_path=inbox.path,
+            web_process_count=web_process_count,
+        )
         for service in services.values():
             cleanup.callback(service.kill)
             service.start()
@@ -127,4 +109,4 @@ def start_stack(*, short_delays: bool, web_process_count: int = 2) -> Iterator[S
             service.wait_until_ready()
 
         database = cleanup.enter_context(psycopg.connect(database_url, autocommit=True))
-        yield Stack(f"http://127.0.0.1:{web_port}", smtp_port, inbox, services, database)
+        yield Stack(f"http://127.0.0.1:{ports.web}", ports.smtp, inbox, services, database)

@@ -17,18 +17,32 @@ logger = logging.getLogger(__name__)
 # Bounds the attempts for a message that crashes every worker that claims it.
 MAX_ATTEMPT_COUNT = 10
 
+# Built once, and limited to the fields that an attempt reads, since it runs for every message.
+_CLAIMABLE_DELIVERIES = (
+    Delivery.objects.select_for_update(skip_locked=True, of=["self"])
+    .select_related("mail__user")
+    .only(
+        "recipient",
+        "attempt_count",
+        "failure_count",
+        "mail__key",
+        "mail__subject",
+        "mail__body",
+        "mail__photo",
+        "mail__language",
+        "mail__is_cancelled",
+        "mail__user__email",
+    )
+    .filter(state__in=PENDING_STATES)
+    .order_by("next_attempt_at")
+)
+
 
 @transaction.atomic
 def claim_due_delivery(queue: str) -> Delivery | None:
     """Lease the longest-due delivery. If this worker dies, it is due again when the lease ends."""
     now = timezone.now()
-    delivery = (
-        Delivery.objects.select_for_update(skip_locked=True, of=["self"])
-        .select_related("mail__user")
-        .filter(queue=queue, state__in=PENDING_STATES, next_attempt_at__lte=now)
-        .order_by("next_attempt_at")
-        .first()
-    )
+    delivery = _CLAIMABLE_DELIVERIES.filter(queue=queue, next_attempt_at__lte=now).first()
     if delivery is not None:
         delivery.state = State.SENDING
         delivery.attempt_count += 1

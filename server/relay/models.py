@@ -56,7 +56,9 @@ class Mail(models.Model):
 
     def erase_content_if_final(self) -> None:
         """The caller holds this row's lock, so that the last delivery to finish sees the rest."""
-        if Delivery.objects.filter(mail_id=self.id, state__in=PENDING_STATES).exists():
+        # With a filter on state, PostgreSQL would scan `pending_deliveries`: the whole backlog.
+        states = Delivery.objects.filter(mail_id=self.id).order_by().values_list("state", flat=True)
+        if any(state in PENDING_STATES for state in states):
             return
         _delete_photo_on_commit(self)
         Mail.objects.filter(id=self.id).update(subject="", body="", photo="")

@@ -12,8 +12,8 @@ ORPHAN_PHOTO_AGE = timedelta(minutes=10)
 
 
 def delete_expired_mail() -> None:
-    expired = Mail.objects.filter(created_at__lte=timezone.now() - MAIL_RETENTION)
-    while ids := list(expired.values_list("id", flat=True)[:PURGE_BATCH_SIZE]):
+    expired_mail = Mail.objects.filter(created_at__lte=timezone.now() - MAIL_RETENTION)
+    while ids := list(expired_mail.values_list("id", flat=True)[:PURGE_BATCH_SIZE]):
         Mail.objects.filter(id__in=ids).delete()
 
 

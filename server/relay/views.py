@@ -9,7 +9,8 @@ from rest_framework.views import APIView
 from accounts.tokens import get_user
 from core.errors import ApiError
 from core.schema import RETRY_AFTER_HEADER, describe_error, describe_responses
-from relay.intake import accept_mail, cancel_mail
+from relay.cancellation import cancel_mail
+from relay.intake import accept_mail
 from relay.models import Mail
 from relay.serializers import (
     MAX_BODY_BYTES,

@@ -78,9 +78,9 @@ def test_openapi_file_is_current(tmp_path):
     assert (SERVER_DIRECTORY / "openapi.yaml").read_text() == generated.read_text()
 
 
-def test_development_allows_the_browser_previews_headers(anonymous):
+def test_development_allows_the_browser_previews_headers(anonymous_client):
     headers = {"Origin": "http://localhost:8081", "Access-Control-Request-Method": "POST"}
 
-    response = anonymous.options("/mail", headers=headers)
+    response = anonymous_client.options("/mail", headers=headers)
 
     assert "idempotency-key" in response["Access-Control-Allow-Headers"]

@@ -60,9 +60,9 @@ def get_health(stack):
     return Client(stack.url).send_request("GET", "/health").json()
 
 
-@pytest.mark.parametrize("post", [post_alert, post_photo])
-def test_mail_reaches_the_smtp_server(stack, sender, recipient, post):
-    wait_until_sent(sender, post(sender, recipient))
+@pytest.mark.parametrize("post_function", [post_alert, post_photo])
+def test_mail_reaches_the_smtp_server(stack, sender, recipient, post_function):
+    wait_until_sent(sender, post_function(sender, recipient))
 
     assert len(stack.inbox.find_messages(recipient)) == 1
 
@@ -102,7 +102,7 @@ def test_health_reports_the_broker(stack):
     assert get_health(stack) == {"database": "ok", "broker": "ok"}
 
 
-def test_codes_and_alerts_pass_a_stalled_photo_queue(stack, sender, recipient):
+def test_stopped_photo_worker_delays_no_code_or_alert(stack, sender, recipient):
     with stack.interrupt_service("photos"):
         photo_id = post_photo(sender, recipient)
         other_sender = sign_in(stack, f"{uuid4()}@example.com")
@@ -120,7 +120,7 @@ def test_logs_hold_no_code_token_message_or_coordinate(stack, recipient):
     names = ["web", "alerts", "photos", "scheduler"]
     logs = "".join(stack.services[name].log_path.read_text() for name in names)
 
-    assert "send_due_deliveries" in logs
+    assert "Booting worker" in logs
     assert code not in re.findall(r"\w+", logs)
     assert sender.authorization.split()[1] not in logs
     assert "I need help" not in logs

@@ -48,17 +48,17 @@ def test_deletion_waits_for_a_worker_that_is_recording_a_result(client):
 
 
 def test_deletion_revokes_every_token(client):
-    other_phone = create_client("ana@example.com")
+    other_session_client = create_client("ana@example.com")
 
     client.delete("/account")
 
-    assert other_phone.post("/auth/refresh").status_code == 401
+    assert other_session_client.post("/auth/refresh").status_code == 401
 
 
 def test_deletion_keeps_other_users_mail(client):
-    other_user = create_client("cy@example.com")
-    post_mail(other_user)
+    other_user_client = create_client("cy@example.com")
+    post_mail(other_user_client)
 
     client.delete("/account")
 
-    assert get_states(other_user) == [("queued", None)]
+    assert get_states(other_user_client) == [("queued", None)]

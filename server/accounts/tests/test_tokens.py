@@ -30,8 +30,8 @@ def create_renewed_client(client):
         ("delete", f"/mail/{KEY}"),
     ],
 )
-def test_route_requires_a_token(anonymous, method, path):
-    assert get_error(getattr(anonymous, method)(path)) == (401, "not_authenticated", None)
+def test_route_requires_a_token(anonymous_client, method, path):
+    assert get_error(getattr(anonymous_client, method)(path)) == (401, "not_authenticated", None)
 
 
 def test_token_signed_with_another_key_is_rejected(db):
@@ -57,29 +57,29 @@ def test_refresh_keeps_the_current_token_valid(client):
 
 def test_renewed_token_outlives_the_first(client, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=700))
-    renewed = create_renewed_client(client)
+    renewed_client = create_renewed_client(client)
 
     time_machine.shift(timedelta(days=700))
     purge_expired_sign_ins()
 
-    assert refresh_token(renewed).status_code == 200
+    assert refresh_token(renewed_client).status_code == 200
 
 
 def test_logout_revokes_renewed_tokens_too(client):
-    renewed = create_renewed_client(client)
+    renewed_client = create_renewed_client(client)
 
     assert client.post("/auth/logout").status_code == 204
 
     assert get_error(refresh_token(client)) == (401, "revoked_token", None)
-    assert get_error(refresh_token(renewed)) == (401, "revoked_token", None)
+    assert get_error(refresh_token(renewed_client)) == (401, "revoked_token", None)
 
 
 def test_logout_keeps_other_sign_ins(client):
-    other_phone = create_client("ana@example.com")
+    other_session_client = create_client("ana@example.com")
 
     client.post("/auth/logout")
 
-    assert refresh_token(other_phone).status_code == 200
+    assert refresh_token(other_session_client).status_code == 200
 
 
 def test_purge_deletes_expired_codes_and_sessions(client, time_machine):

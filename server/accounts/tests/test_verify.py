@@ -23,68 +23,77 @@ def code(db, monkeypatch):
     return create_code("ana@example.com")
 
 
-def test_mailed_code_yields_a_working_token(anonymous, smtp):
-    request_code(anonymous)
+def test_response_names_the_user(anonymous_client, code):
+    user = verify_code(anonymous_client, code).json()["user"]
 
-    session = verify_code(anonymous, read_code(smtp)).json()
+    assert user == {"uid": str(User.objects.get().id), "email": "ana@example.com"}
 
-    assert session["user"] == {"uid": str(User.objects.get().id), "email": "ana@example.com"}
+
+def test_mailed_code_yields_a_working_token(anonymous_client, smtp):
+    request_code(anonymous_client)
+
+    session = verify_code(anonymous_client, read_code(smtp)).json()
+
     assert create_token_client(session["token"]).post("/auth/refresh").status_code == 200
 
 
-def test_address_case_and_spaces_select_the_same_account(anonymous, code):
+def test_address_case_and_spaces_select_the_same_account(anonymous_client, code):
     user = User.objects.create(email="ana@example.com")
 
-    assert verify_code(anonymous, code, " Ana@EXAMPLE.com ").json()["user"]["uid"] == str(user.id)
+    assert verify_code(anonymous_client, code, " Ana@EXAMPLE.com ").json()["user"]["uid"] == str(
+        user.id
+    )
 
 
 @pytest.mark.parametrize("typed_code", [" 123 456 ", "123-456", "١٢٣٤٥٦", "\uff1123456\u200e"])
-def test_code_is_accepted_as_typed(anonymous, code, typed_code):
-    assert verify_code(anonymous, typed_code).status_code == 200
+def test_code_is_accepted_as_typed(anonymous_client, code, typed_code):
+    assert verify_code(anonymous_client, typed_code).status_code == 200
 
 
 @pytest.mark.parametrize("typed_code", ["654321", "12345", "abcdef"])
-def test_incorrect_code_is_rejected(anonymous, code, typed_code):
-    assert get_error(verify_code(anonymous, typed_code)) == (400, "invalid_code", "code")
+def test_incorrect_code_is_rejected(anonymous_client, code, typed_code):
+    assert get_error(verify_code(anonymous_client, typed_code)) == (400, "invalid_code", "code")
 
 
-def test_code_of_another_address_is_rejected(anonymous, code):
-    assert get_error(verify_code(anonymous, code, "bo@example.com"))[1] == "expired_code"
+def test_code_of_another_address_is_rejected(anonymous_client, code):
+    assert get_error(verify_code(anonymous_client, code, "bo@example.com"))[1] == "expired_code"
 
 
-def test_code_works_once(anonymous, code):
-    verify_code(anonymous, code)
+def test_code_works_once(anonymous_client, code):
+    verify_code(anonymous_client, code)
 
-    assert get_error(verify_code(anonymous, code)) == (400, "expired_code", "code")
+    assert get_error(verify_code(anonymous_client, code)) == (400, "expired_code", "code")
 
 
-def test_new_code_replaces_the_earlier_one(anonymous, code, monkeypatch):
+def test_new_code_replaces_the_earlier_one(anonymous_client, code, monkeypatch):
     monkeypatch.setattr("secrets.randbelow", lambda bound: 999999)
     create_code("ana@example.com")
 
-    assert get_error(verify_code(anonymous, code))[1] == "invalid_code"
+    assert get_error(verify_code(anonymous_client, code))[1] == "invalid_code"
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(9, 200), (10, 400)])
-def test_code_is_valid_for_10_minutes(anonymous, code, time_machine, minutes, expected_status):
+def test_code_is_valid_for_10_minutes(
+    anonymous_client, code, time_machine, minutes, expected_status
+):
     time_machine.move_to(timezone.now() + timedelta(minutes=minutes))
 
-    assert verify_code(anonymous, code).status_code == expected_status
+    assert verify_code(anonymous_client, code).status_code == expected_status
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 400)])
-def test_code_allows_5_attempts(anonymous, code, failure_count, expected_status):
+def test_code_allows_5_attempts(anonymous_client, code, failure_count, expected_status):
     for _ in range(failure_count):
-        verify_code(anonymous, "000000")
+        verify_code(anonymous_client, "000000")
 
-    assert verify_code(anonymous, code).status_code == expected_status
+    assert verify_code(anonymous_client, code).status_code == expected_status
 
 
-def test_verifications_are_limited_per_ip(anonymous, code, settings):
+def test_verifications_are_limited_per_ip(anonymous_client, code, settings):
     settings.SIGN_IN_REQUESTS_PER_IP_PER_HOUR = 1
-    verify_code(anonymous, "000000", "bo@example.com")
+    verify_code(anonymous_client, "000000", "bo@example.com")
 
-    assert get_error(verify_code(anonymous, code)) == (429, "rate_limited", None)
+    assert get_error(verify_code(anonymous_client, code)) == (429, "rate_limited", None)
 
 
 @pytest.mark.django_db(transaction=True)

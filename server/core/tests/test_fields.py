@@ -5,7 +5,7 @@ from core.fields import EmailAddressField
 
 
 @pytest.mark.parametrize(
-    ("typed", "expected"),
+    ("text", "expected"),
     [
         (" Ana@Example.COM\n", "ana@example.com"),
         ("\u202aana@example.com\u202c\u00a0", "ana@example.com"),
@@ -15,12 +15,12 @@ from core.fields import EmailAddressField
         ("ana@straße.example", "ana@xn--strae-oqa.example"),
     ],
 )
-def test_address_is_normalized(typed, expected):
-    assert EmailAddressField().run_validation(typed) == expected
+def test_address_is_normalized(text, expected):
+    assert EmailAddressField().run_validation(text) == expected
 
 
 @pytest.mark.parametrize(
-    "typed",
+    "text",
     [
         "ana",
         "@example.com",
@@ -37,6 +37,6 @@ def test_address_is_normalized(typed, expected):
         "a" * 250 + "@example.com",
     ],
 )
-def test_invalid_address_is_rejected(typed):
+def test_invalid_address_is_rejected(text):
     with pytest.raises(ValidationError):
-        EmailAddressField().run_validation(typed)
+        EmailAddressField().run_validation(text)

@@ -17,17 +17,26 @@ def url():
     return build_block_url("ana@example.com", "bo@example.com", "en")
 
 
-def test_link_in_a_mail_blocks_with_one_click(client, smtp, browser):
+@pytest.fixture
+def message(client, smtp):
     post_mail(client)
     deliver_mail()
-    message = smtp.messages[0]
-    url = message["List-Unsubscribe"].strip("<> ")
+    return smtp.messages[0]
 
-    browser.post(url, {"List-Unsubscribe": "One-Click"})
 
-    assert url in get_text(message)
-    assert url in get_text(message, "html")
+def get_unsubscribe_url(message):
+    return message["List-Unsubscribe"].strip("<> ")
+
+
+def test_unsubscribe_header_blocks_with_one_click(browser, message):
+    browser.post(get_unsubscribe_url(message), {"List-Unsubscribe": "One-Click"})
+
     assert is_blocked("ana@example.com", "bo@example.com")
+
+
+@pytest.mark.parametrize("subtype", ["plain", "html"])
+def test_footer_has_the_block_link(message, subtype):
+    assert get_unsubscribe_url(message) in get_text(message, subtype)
 
 
 def test_get_changes_nothing(browser, url):
@@ -56,16 +65,20 @@ def test_block_applies_to_one_sender(browser, url):
 def test_block_outlives_the_senders_account(client, browser, url):
     browser.post(url, {"action": "block"})
     client.delete("/account")
-    recreated = create_client("ana@example.com")
+    recreated_client = create_client("ana@example.com")
 
-    post_mail(recreated)
+    post_mail(recreated_client)
     deliver_mail()
 
-    assert get_states(recreated) == [("failed", "blocked")]
+    assert get_states(recreated_client) == [("failed", "blocked")]
+
+
+def test_page_offers_to_unblock_a_blocked_sender(browser, url):
+    assert 'value="unblock"' in browser.post(url, {"action": "block"}).text
 
 
 def test_same_link_unblocks(browser, url):
-    assert 'value="unblock"' in browser.post(url, {"action": "block"}).text
+    browser.post(url, {"action": "block"})
 
     response = browser.post(url, {"action": "unblock"})
 

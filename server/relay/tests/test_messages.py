@@ -22,11 +22,12 @@ def test_each_recipient_sees_only_their_own_address(relay_mail, smtp):
     ]
 
 
-def test_message_is_from_our_domain_with_replies_to_the_sender(relay_mail):
-    message = relay_mail()
+def test_message_is_from_the_servers_address(relay_mail):
+    assert relay_mail()["From"] == "Wayflare <alerts@wayflare.example>"
 
-    assert message["From"] == "Wayflare <alerts@wayflare.example>"
-    assert message["Reply-To"] == "ana@example.com"
+
+def test_replies_go_to_the_sender(relay_mail):
+    assert relay_mail()["Reply-To"] == "ana@example.com"
 
 
 @pytest.mark.parametrize("subtype", ["plain", "html"])

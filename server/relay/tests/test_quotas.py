@@ -29,14 +29,20 @@ def exhausted_client(client):
 
 
 def test_recipient_101_is_refused(exhausted_client):
-    response = post_mail(exhausted_client)
-
-    assert get_error(response) == QUOTA_ERROR
-    assert 0 < int(response["Retry-After"]) <= 86400
+    assert get_error(post_mail(exhausted_client)) == QUOTA_ERROR
 
 
-def test_photo_mail_shares_the_quota(exhausted_client, photo_directory):
+def test_refusal_gives_the_seconds_until_the_reset(exhausted_client):
+    assert 0 < int(post_mail(exhausted_client)["Retry-After"]) <= 86400
+
+
+def test_photo_mail_shares_the_quota(exhausted_client):
     assert get_error(post_photo(exhausted_client)) == QUOTA_ERROR
+
+
+def test_refused_photo_mail_writes_no_file(exhausted_client, photo_directory):
+    post_photo(exhausted_client)
+
     assert list(photo_directory.iterdir()) == []
 
 

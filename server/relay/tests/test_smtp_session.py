@@ -1,7 +1,9 @@
-from harness.client import build_recipients
-from tests.support import deliver_mail, get_states, post_mail
+import logging
+import ssl
 
-SENT = ("sent", None)
+from core.smtp import SharedTlsContextBackend
+from harness.client import build_recipients
+from tests.support import MAP_URL, deliver_mail, get_states, post_mail
 
 
 def test_consecutive_messages_share_a_connection(client, smtp):
@@ -37,4 +39,25 @@ def test_failed_quit_does_not_requeue_an_accepted_message(client, smtp):
 
     deliver_mail()
 
-    assert get_states(client) == [SENT]
+    assert get_states(client) == [("sent", None)]
+
+
+def test_log_omits_an_smtp_reply_that_quotes_the_message(client, smtp, caplog):
+    caplog.set_level(logging.DEBUG, "relay")
+    smtp.data_reply = f"554 Refused link {MAP_URL}"
+    post_mail(client, body=MAP_URL)
+
+    deliver_mail()
+
+    assert "reply code 554" in caplog.text
+    assert "48.85837" not in caplog.text
+
+
+def test_sessions_share_a_tls_context():
+    assert SharedTlsContextBackend().ssl_context is SharedTlsContextBackend().ssl_context
+
+
+def test_tls_context_verifies_the_server():
+    context = SharedTlsContextBackend().ssl_context
+
+    assert (context.verify_mode, context.check_hostname) == (ssl.CERT_REQUIRED, True)
