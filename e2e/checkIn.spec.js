@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createContact } from "../dev/sampleData";
-import { createEmailSteps } from "./emailSteps";
+import { createSteps } from "./support/createSteps";
 import { expect, test } from "./support/fixtures";
 
 // The default timer of 30 min, and the 5 min after which its email goes.
@@ -17,7 +17,7 @@ const INBOX_TIMEOUT_MS = 60_000;
  * server in `SERVER_LEAD_MS`. Returns the recipient and the accepted request.
  */
 async function startTimer({ app, inbox, page, t }) {
-  const { getButton, getField, signIn } = createEmailSteps({ page, t });
+  const { getButton, getField, signIn } = createSteps({ page, t });
   const recipient = inbox.createAddress();
   await page.clock.install({ time: Date.now() - SEND_DELAY_MS });
   await app.open({
@@ -77,7 +77,7 @@ test("the server mails nothing after a check-in", async ({
     (response) => response.request().method() === "DELETE",
   );
 
-  await createEmailSteps({ page, t }).getButton("checkIn:complete").click();
+  await createSteps({ page, t }).getButton("checkIn:complete").click();
   await cancellation;
 
   // A marker that is due later arrives only after the server has passed the cancelled mail's time.

@@ -1,5 +1,5 @@
 import { CONTACTS, createContact } from "../dev/sampleData";
-import { createEmailSteps } from "./emailSteps";
+import { createSteps } from "./support/createSteps";
 import { expect, test } from "./support/fixtures";
 
 async function openSignedIn({ app, inbox, page, t }, otherContacts = []) {
@@ -13,7 +13,7 @@ async function openSignedIn({ app, inbox, page, t }, otherContacts = []) {
     ],
     settings: { countdownSec: 0 },
   });
-  const email = await createEmailSteps({ page, t }).signIn(inbox);
+  const email = await createSteps({ page, t }).signIn(inbox);
   return { email, recipient };
 }
 
@@ -46,7 +46,7 @@ test("explains a code that the server refuses", async ({
   page,
   t,
 }) => {
-  const steps = createEmailSteps({ page, t });
+  const steps = createSteps({ page, t });
   const email = inbox.createAddress();
   await app.open({ backend: "real", route: "SignIn" });
   await steps.requestCode(email);
@@ -64,7 +64,7 @@ test("deletes the account, after which its token is refused", async ({
   request,
   t,
 }) => {
-  const { getButton } = createEmailSteps({ page, t });
+  const { getButton } = createSteps({ page, t });
   await openSignedIn({ app, inbox, page, t });
   await app.navigate("Account");
   const deletion = page.waitForRequest("**/account");

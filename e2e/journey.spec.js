@@ -25,10 +25,10 @@ test("a traveller sets up at home, raises an alert in Japan without signal, and 
     });
     await app.pressButton("Get started");
     await app.pressButton("Continue");
-    await fillField("Your name", "Alex");
     await fillField("Name", "Maya");
     await fillField("Phone number", "06 39 98 00 11");
     await app.pressButton("Save contact");
+    await fillField("Your name", "Alex");
     await app.pressButton("Continue");
     await app.pressButton("Skip");
     await app.pressButton("Send the test");

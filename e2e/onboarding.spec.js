@@ -1,6 +1,6 @@
 import { TEST_LOGIN } from "../dev/fakes/apiRoutes";
 import { UNDETERMINED_PERMISSIONS } from "../dev/preview/savedPreview";
-import { createEmailSteps } from "./emailSteps";
+import { createSteps } from "./support/createSteps";
 import { expect, test } from "./support/fixtures";
 
 const FRESH_INSTALL = {
@@ -10,21 +10,21 @@ const FRESH_INSTALL = {
 
 /** Goes from the welcome step to the sign-in step. */
 async function addFirstContact({ page, t }, { email = "" } = {}) {
-  const { getButton } = createEmailSteps({ page, t });
+  const { getButton } = createSteps({ page, t });
   const fillField = (key, text) =>
     page.getByRole("textbox", { name: t(key), exact: true }).fill(text);
   await getButton("onboarding:welcome.start").click();
   await getButton("common:continue").click();
-  await fillField("editor:name", "Alex");
   await fillField("contacts:form.name", "Maya");
   await fillField("contacts:form.phone", "06 39 98 00 11");
   await fillField("contacts:form.email", email);
   await getButton("contacts:form.save").click();
+  await fillField("editor:name", "Alex");
   await getButton("common:continue").click();
 }
 
 async function sendTestAlert({ page, t }) {
-  await createEmailSteps({ page, t }).getButton("editor:test.send").click();
+  await createSteps({ page, t }).getButton("editor:test.send").click();
   await expect(
     page.getByText(t("alert:summary.testSent", { count: 1 })),
   ).toBeVisible();
@@ -35,7 +35,7 @@ test("Android: from a fresh install to a sent test and a ready Home", async ({
   page,
   t,
 }) => {
-  const { getButton } = createEmailSteps({ page, t });
+  const { getButton } = createSteps({ page, t });
   await app.open(FRESH_INSTALL);
 
   await addFirstContact({ page, t });
@@ -62,7 +62,7 @@ test("iPhone: from a fresh install to a test sent in Messages", async ({
   await app.open({ ...FRESH_INSTALL, platform: "ios" });
 
   await addFirstContact({ page, t });
-  await createEmailSteps({ page, t }).getButton("common:skip").click();
+  await createSteps({ page, t }).getButton("common:skip").click();
   await sendTestAlert({ page, t });
 
   expect((await app.getPhoneState()).composerCalls).toMatchObject([
@@ -75,7 +75,7 @@ test("with every permission refused, the test goes by email and Home warns", asy
   page,
   t,
 }) => {
-  const { getButton, requestCode, enterCode } = createEmailSteps({ page, t });
+  const { getButton, requestCode, enterCode } = createSteps({ page, t });
   await app.open({ ...FRESH_INSTALL, permissionAnswer: "denied" });
 
   await addFirstContact({ page, t }, { email: "maya@example.com" });

@@ -1,4 +1,4 @@
-import { createEmailSteps } from "./emailSteps";
+import { createSteps } from "./support/createSteps";
 import { INBOX_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 
@@ -23,7 +23,7 @@ async function readAttachedImages({ inbox, page, request }, address) {
 }
 
 async function openCamera({ app, inbox, page, t }, photoRecipients) {
-  const steps = createEmailSteps({ page, t });
+  const steps = createSteps({ page, t });
   await app.open({ backend: "real", settings: { photoRecipients } });
   await steps.getButton("photoMail:title").click();
   await steps.getButton("photoMail:blocked.signedOut.action").click();

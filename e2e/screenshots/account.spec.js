@@ -1,12 +1,12 @@
 import { CONTACTS } from "../../dev/sampleData";
-import { createEmailSteps } from "../emailSteps";
+import { createSteps } from "../support/createSteps";
 import { expect, test } from "../support/fixtures";
 
 const LONG_ADDRESS =
   "alexandra.montgomery-wolfeschlegel@student.university.example.com";
 
 test("sign-in", async ({ app, capture, page, t }) => {
-  const steps = createEmailSteps({ page, t });
+  const steps = createSteps({ page, t });
   async function captureText(name, key) {
     await expect(page.getByText(t(`account:${key}`))).toBeVisible();
     await capture(`sign-in-${name}`);
@@ -41,7 +41,7 @@ test("sign-in", async ({ app, capture, page, t }) => {
 });
 
 test("account", async ({ app, capture, page, t }) => {
-  const { getButton } = createEmailSteps({ page, t });
+  const { getButton } = createSteps({ page, t });
   await app.open({
     route: "Account",
     isSignedIn: true,

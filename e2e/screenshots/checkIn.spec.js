@@ -1,5 +1,5 @@
 import { CONTACTS } from "../../dev/sampleData";
-import { createEmailSteps } from "../emailSteps";
+import { createSteps } from "../support/createSteps";
 import { expect, test } from "../support/fixtures";
 
 const FAMILY = {
@@ -13,7 +13,7 @@ const scrollToText = (page, text) =>
   page.getByText(text).last().scrollIntoViewIfNeeded();
 
 test("check-in: running and pending", async ({ app, capture, page, t }) => {
-  const { getButton, getField } = createEmailSteps({ page, t });
+  const { getButton, getField } = createSteps({ page, t });
   await page.clock.install();
   await app.open(FAMILY);
   await getField("checkIn:note.label").fill("Taxi AB-123-CD to the hotel");
@@ -48,7 +48,7 @@ test("check-in: running and pending", async ({ app, capture, page, t }) => {
 });
 
 test("check-in: missed", async ({ app, capture, page, t }) => {
-  const { getButton } = createEmailSteps({ page, t });
+  const { getButton } = createSteps({ page, t });
   await page.clock.install();
   await app.open(FAMILY);
   await getButton("checkIn:start").click();
@@ -74,7 +74,7 @@ for (const [name, options, textKey] of [
 ]) {
   test(`check-in: email ${name}`, async ({ app, capture, page, t }) => {
     await app.open({ ...FAMILY, ...options });
-    await createEmailSteps({ page, t }).getButton("checkIn:start").click();
+    await createSteps({ page, t }).getButton("checkIn:start").click();
     await scrollToText(page, t(`checkIn:${textKey}`));
     await capture(`check-in-email-${name}`);
   });
@@ -89,7 +89,7 @@ test("check-in: restricted phone", async ({ app, capture, page, t }) => {
   await scrollToText(page, t("readiness:problems.exactAlarms.message"));
   await capture("check-in-problems");
 
-  await createEmailSteps({ page, t }).getButton("checkIn:start").click();
+  await createSteps({ page, t }).getButton("checkIn:start").click();
   await capture("check-in-exact-alarms");
 });
 

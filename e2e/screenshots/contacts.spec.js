@@ -54,7 +54,7 @@ test("phone-book import", async ({ app, page, t, capture }) => {
   await pressButton(page, t("contacts:phoneBook.choose"));
   await capture("contacts-permission-denied");
 
-  await pressButton(page, t("common:retry"));
+  await pressButton(page, t("common:allow"));
   await expect(
     page.getByText(t("contacts:phoneBook.blocked.title")),
   ).toBeVisible();

@@ -1,5 +1,5 @@
 import { TEST_LOGIN } from "../../dev/fakes/apiRoutes";
-import { createEmailSteps } from "../emailSteps";
+import { createSteps } from "../support/createSteps";
 import { expect, test } from "../support/fixtures";
 
 const FRESH_INSTALL = {
@@ -9,7 +9,7 @@ const FRESH_INSTALL = {
 };
 
 test("onboarding on Android", async ({ app, capture, page, t }) => {
-  const { getButton, getField, requestCode, enterCode } = createEmailSteps({
+  const { getButton, getField, requestCode, enterCode } = createSteps({
     page,
     t,
   });
@@ -20,7 +20,6 @@ test("onboarding on Android", async ({ app, capture, page, t }) => {
   await capture("onboarding-permissions");
 
   await getButton("common:continue").click();
-  await getField("editor:name").fill("Alex");
   await capture("onboarding-contact");
 
   await getButton("contacts:phoneBook.choose").click();
@@ -28,6 +27,7 @@ test("onboarding on Android", async ({ app, capture, page, t }) => {
   await expect(getButton("onboarding:contact.addAnother")).toBeVisible();
   await capture("onboarding-contact-saved");
 
+  await getField("editor:name").fill("Alex");
   await getButton("common:continue").click();
   await capture("onboarding-sign-in");
 
@@ -55,8 +55,6 @@ test("onboarding on iPhone", async ({ app, capture, page, t }) => {
   await app.open({ ...FRESH_INSTALL, platform: "ios" });
   await capture("onboarding-welcome-ios");
 
-  await createEmailSteps({ page, t })
-    .getButton("onboarding:welcome.start")
-    .click();
+  await createSteps({ page, t }).getButton("onboarding:welcome.start").click();
   await capture("onboarding-permissions-ios");
 });

@@ -1,5 +1,5 @@
 import { CONTACTS } from "../../dev/sampleData";
-import { createEmailSteps } from "../emailSteps";
+import { createSteps } from "../support/createSteps";
 import { expect, test } from "../support/fixtures";
 
 const LONG_ADDRESS =
@@ -39,7 +39,7 @@ test("before the camera", async ({ app, capture, page, t }) => {
 });
 
 test("camera and preview", async ({ app, capture, page, t }) => {
-  const { getButton } = createEmailSteps({ page, t });
+  const { getButton } = createSteps({ page, t });
   await app.open(CAMERA_OPTIONS);
   await capture("photo-mail-camera");
 
@@ -64,7 +64,7 @@ test("camera and preview", async ({ app, capture, page, t }) => {
 
 test("upload in progress", async ({ app, capture, page, t }) => {
   await app.open({ ...CAMERA_OPTIONS, apiSwitches: { mode: "hang" } });
-  await createEmailSteps({ page, t }).sendPhoto();
+  await createSteps({ page, t }).sendPhoto();
   await expect(
     page.getByText(t("photoMail:status.sending.message")),
   ).toBeVisible();
@@ -73,7 +73,7 @@ test("upload in progress", async ({ app, capture, page, t }) => {
 
 test("results and outbox", async ({ app, capture, page, t }) => {
   test.slow();
-  const { getButton, sendPhoto } = createEmailSteps({ page, t });
+  const { getButton, sendPhoto } = createSteps({ page, t });
   async function captureStatus(status) {
     await expect(
       page.getByRole("heading", {
@@ -117,10 +117,14 @@ test("results and outbox", async ({ app, capture, page, t }) => {
     .not.toHaveLength(1);
   await getButton("common:retry").last().scrollIntoViewIfNeeded();
   await capture("photo-outbox-partial");
+
+  await getButton("common:back").click();
+  await getButton("common:back").click();
+  await capture("photo-mail-failed-home");
 });
 
 test("empty outbox and recipients", async ({ app, capture, page, t }) => {
-  const { getButton, getField } = createEmailSteps({ page, t });
+  const { getButton, getField } = createSteps({ page, t });
   await app.open({ route: "PhotoOutbox" });
   await capture("photo-outbox-empty");
 

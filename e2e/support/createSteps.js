@@ -1,5 +1,5 @@
-/** The steps that the email and Photo Mail specs share, in the project's language. */
-export function createEmailSteps({ page, t }) {
+/** Locators by translation key, and the steps that specs share, in the project's language. */
+export function createSteps({ page, t }) {
   const getButton = (key) =>
     page.getByRole("button", { name: t(key), exact: true });
   const getField = (key) => page.getByRole("textbox", { name: t(key) });
