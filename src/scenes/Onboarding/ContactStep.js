@@ -3,22 +3,19 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { Button, Section, useDiscardGuard } from "~/components";
+import { Button, useDiscardGuard } from "~/components";
 import {
   ContactFields,
   useContactForm,
   usePhoneBookImport,
 } from "~/containers/ContactFields";
-import { UserNameField } from "~/containers/UserNameField";
 import { useAppStore } from "~/hooks/useAppStore";
-import { useRuntime } from "~/hooks/useRuntime";
 
 import { SavedContacts } from "./SavedContacts";
 import { StepScreen } from "./StepScreen";
 
 export function ContactStep({ steps }) {
-  const { t } = useTranslation("onboarding");
-  const { stores } = useRuntime();
+  const { t } = useTranslation("contacts");
   const { contacts } = useAppStore("contacts");
   const hasContacts = contacts.length > 0;
   const [draft, setDraft] = useState();
@@ -40,27 +37,22 @@ export function ContactStep({ steps }) {
         hasContacts ? (
           <Button label={t("common:continue")} onPress={steps.openNextStep} />
         ) : (
-          <Button label={t("contacts:form.save")} onPress={submitForm} />
+          <Button label={t("form.save")} onPress={submitForm} />
         )
       }
     >
-      <UserNameField
-        onChange={(userName) => stores.settings.setState({ userName })}
-      />
       {hasContacts ? (
         <SavedContacts contacts={contacts} />
       ) : (
         <>
-          <Section title={t("contact.first")}>
-            <Button
-              variant="tonal"
-              size="compact"
-              icon="contacts-outline"
-              label={t("contacts:phoneBook.choose")}
-              onPress={openPhoneBook}
-            />
-            {phoneBookPrompts}
-          </Section>
+          <Button
+            variant="tonal"
+            size="compact"
+            icon="contacts-outline"
+            label={t("phoneBook.choose")}
+            onPress={openPhoneBook}
+          />
+          {phoneBookPrompts}
           <ContactFields form={form} hasChannelOptions={false} />
         </>
       )}

@@ -134,22 +134,34 @@ it.each([
 );
 
 describe("first contact", () => {
-  it("stores the user's name and a typed contact", async () => {
+  it("stores a typed contact", async () => {
     const app = await renderStep("contact");
 
-    fillField("Your name", " Alex ");
     fillField("Name", "Maya");
     fillField("Phone number", "06 39 98 00 11");
     await pressButton("Save contact");
 
-    expect(app.stores.settings.getState().userName).toBe("Alex");
     expect(getContacts(app)).toMatchObject([
       { name: "Maya", phone: "+33639980011", viaSms: true },
     ]);
   });
 
+  it("asks for the user's name only after the first contact", async () => {
+    await renderStep("contact");
+
+    expect(screen.queryByLabelText("Your name")).toBeNull();
+  });
+
+  it("stores the user's name", async () => {
+    const app = await renderStep("contact", { contacts: [CONTACTS.smsOnly] });
+
+    fillField("Your name", " Alex ");
+
+    expect(app.stores.settings.getState().userName).toBe("Alex");
+  });
+
   it("refuses a user name of 61 characters", async () => {
-    const app = await renderStep("contact");
+    const app = await renderStep("contact", { contacts: [CONTACTS.smsOnly] });
 
     fillField("Your name", "a".repeat(61));
 
