@@ -8,6 +8,9 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// A longer message would be squeezed into a narrow column beside the action.
+const MAX_INLINE_MESSAGE_LENGTH = 90;
+
 const DEFAULT_ICONS = {
   success: "shield-check",
   warning: "alert",
@@ -29,7 +32,8 @@ export function Banner({
   ...props
 }) {
   const { tones } = useAppTheme();
-  const isStacked = useIsLargeText();
+  const isStacked =
+    useIsLargeText() || message?.length > MAX_INLINE_MESSAGE_LENGTH;
   const accessibleName = [title, message].filter(Boolean).join(", ");
   useAnnouncement(isAnnounced ? accessibleName : null);
   const content = (
@@ -107,7 +111,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1, paddingVertical: 2 },
-  stackedAction: { maxWidth: "100%", minHeight: sizes.touchTarget },
+  stackedAction: {
+    maxWidth: "100%",
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+  },
   action: {
     minWidth: sizes.touchTarget,
     maxWidth: "36%",

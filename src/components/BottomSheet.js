@@ -56,7 +56,7 @@ export function BottomSheet({
             {children}
           </View>
         )}
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     gap: spacing.md,
   },
+  footer: { padding: spacing.lg, paddingTop: spacing.sm },
   listContent: { paddingBottom: 0 },
 });

@@ -1,6 +1,7 @@
 import { useContext } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
 import { GradientContext } from "./gradientContext";
@@ -47,6 +48,8 @@ export function Button({
     variant,
   );
   const { textVariant, iconSize } = SIZE_PRESETS[size];
+  // A large label needs the full width.
+  const hasIcon = !useIsLargeText() && Boolean(icon) && !isLoading;
   return (
     <Touchable
       label={label}
@@ -62,7 +65,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={text} />}
-      {icon && !isLoading && <Icon name={icon} size={iconSize} color={text} />}
+      {hasIcon && <Icon name={icon} size={iconSize} color={text} />}
       <Text
         variant={textVariant}
         weight="bold"

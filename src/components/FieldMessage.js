@@ -1,13 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "~/hooks/useAnnouncement";
-import { sizes, spacing } from "~/theme";
+import { sizes, spacing, typography } from "~/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export function FieldMessage({ error, helper }) {
   useAnnouncement(error);
+  const lineHeight =
+    typography.caption.lineHeight * useWindowDimensions().fontScale;
   if (!error && !helper) return null;
   return (
     <View style={styles.message}>
@@ -16,7 +18,7 @@ export function FieldMessage({ error, helper }) {
           name="alert-circle-outline"
           size={sizes.iconSmall}
           tone="error"
-          style={styles.icon}
+          style={{ marginTop: (lineHeight - sizes.iconSmall) / 2 }}
         />
       ) : null}
       <Text
@@ -37,6 +39,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  icon: { marginTop: 1 },
   text: { flex: 1 },
 });

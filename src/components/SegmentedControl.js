@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: "center",
     paddingHorizontal: spacing.sm,

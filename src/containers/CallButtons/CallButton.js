@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ConfirmDialog, Icon, Text, Touchable } from "~/components";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { useRuntime } from "~/hooks/useRuntime";
 import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
@@ -24,6 +25,7 @@ export function CallButton({
   const { telephony, sharing } = useRuntime().services;
   const { tones } = useAppTheme();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [hasDialFailed, setHasDialFailed] = useState(false);
 
   async function dialNumber() {
@@ -48,6 +50,7 @@ export function CallButton({
             flexBasis: MIN_WIDTH * fontScale,
             backgroundColor: tones[tone].container,
           },
+          isLargeText && styles.rowButton,
           style,
         ]}
       >
@@ -63,7 +66,12 @@ export function CallButton({
             {number}
           </Text>
         </View>
-        <Text variant="captionStrong" tone={tone} align="center">
+        <Text
+          variant="captionStrong"
+          tone={tone}
+          align={isLargeText ? "right" : "center"}
+          style={isLargeText && styles.rowCaption}
+        >
           {caption}
         </Text>
       </Touchable>
@@ -93,5 +101,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   largeButton: { minHeight: sizes.emergencyButton + spacing.sm },
+  // One line per service, so that all three stay in view.
+  rowButton: {
+    flexBasis: "100%",
+    flexDirection: "row",
+    minHeight: sizes.button,
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  rowCaption: { flex: 1 },
   numberRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

@@ -81,7 +81,12 @@ export function usePhoneBookImport(onDraft) {
           action={
             problem === "blocked"
               ? { label: t("common:openSettings"), onPress: openSystemSettings }
-              : { label: t("common:retry"), onPress: openPhoneBook }
+              : {
+                  label: t(
+                    problem === "denied" ? "common:allow" : "common:retry",
+                  ),
+                  onPress: openPhoneBook,
+                }
           }
         />
       )}

@@ -8,6 +8,7 @@ import { getCountry, getCountryName } from "~/countries/countries";
 import { describeCountrySource } from "~/countries/describeCountrySource";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { useIsLargeText } from "~/hooks/useIsLargeText";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { sizes, spacing } from "~/theme";
 
 /**
@@ -22,6 +23,7 @@ export function EmergencyNumbersView({
   const { t, i18n } = useTranslation("countries");
   const { currentCountry, nowMs } = useCurrentCountry();
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const code = currentCountry?.code ?? null;
   const isAlert = variant === "alert";
 
@@ -72,7 +74,10 @@ export function EmergencyNumbersView({
         )}
         {!isLargeText && headerAction}
       </View>
-      <CallButtons country={getCountry(code)} isLarge={isAlert} />
+      <CallButtons
+        country={getCountry(code)}
+        isLarge={isAlert && !isShortWindow}
+      />
       {isLargeText && headerAction}
     </Card>
   );

@@ -77,7 +77,12 @@ export function HoldButton({ mode, onBlockedPress }) {
       </Pressable>
       {isHintVisible && (
         <View style={[styles.hint, { backgroundColor: colors.inverseSurface }]}>
-          <Text variant="label" align="center" color={colors.inverseOnSurface}>
+          <Text
+            variant="label"
+            align="center"
+            color={colors.inverseOnSurface}
+            maxFontSizeMultiplier={1.3}
+          >
             {t("sos.releasedEarly")}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 
 import { CONTACTS } from "../../../dev/sampleData";
 import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
@@ -139,6 +139,25 @@ describe("recovery", () => {
     await pressButton("Sign in");
 
     expect(app.getRouteName()).toBe("SignIn");
+  });
+});
+
+describe("on a short window", () => {
+  const initialWindow = Dimensions.get("window");
+  beforeAll(() =>
+    Dimensions.set({ window: { ...initialWindow, height: 640 } }),
+  );
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
+  it("lists the contact whose text failed first", async () => {
+    await renderAlert({
+      contacts: [CONTACTS.smsOnly, CONTACTS.withSiren],
+      smsOutcomeByPhone: { [CONTACTS.withSiren.phone]: "rejected" },
+    });
+
+    expect(screen.getAllByLabelText(/, Text/)[0]).toHaveAccessibleName(
+      /^Jo Tanaka/,
+    );
   });
 });
 

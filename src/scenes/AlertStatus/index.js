@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { listAllClears } from "~/alert/allClears";
 import { countAlertedContacts } from "~/alert/selectors";
@@ -11,7 +11,7 @@ import { MissingAlert } from "~/containers/MissingAlert";
 import { RecoveryActions } from "~/containers/RecoveryActions";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useIsLargeText } from "~/hooks/useIsLargeText";
-import { breakpoints } from "~/theme";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 
 import { CallForHelp } from "./CallForHelp";
 import { KeepOpenWarning } from "./KeepOpenWarning";
@@ -41,13 +41,25 @@ function isListedMessage({ kind, state }) {
   return kind !== "allClear";
 }
 
+function sortFailedContactsFirst(deliveries) {
+  const failedContactIds = new Set(
+    deliveries
+      .filter(({ state }) => state === "failed")
+      .map(({ contactId }) => contactId),
+  );
+  const hasFailure = ({ contactId }) => failedContactIds.has(contactId);
+  return [
+    ...deliveries.filter(hasFailure),
+    ...deliveries.filter((delivery) => !hasFailure(delivery)),
+  ];
+}
+
 function AlertStatusView({ alert, onDone }) {
   const { t } = useTranslation("alert");
-  const isShortWindow =
-    useWindowDimensions().height < breakpoints.shortWindowHeight;
+  const isShortWindow = useIsShortWindow();
   // With large text, pinned actions would leave the recipients no room.
   const canPinActions = !useIsLargeText();
-  // Recovery precedes the recipients wherever they need scrolling.
+  // Wherever the recipients need scrolling, recovery and the failed contacts come first.
   const hasLeadingRecovery = isShortWindow || !canPinActions;
   const isActive = alert.endedAt === null;
   const isFinishedTest = alert.endReason === "finished";
@@ -99,7 +111,11 @@ function AlertStatusView({ alert, onDone }) {
         <SmsPermissionWarning alertId={alert.id} deliveries={messages} />
       )}
       <Section title={allClears.length > 0 && t("status.alertSection")}>
-        <DeliveryList deliveries={messages}>
+        <DeliveryList
+          deliveries={
+            hasLeadingRecovery ? sortFailedContactsFirst(messages) : messages
+          }
+        >
           {!hasLeadingRecovery && (
             <RecoveryActions alert={alert} deliveries={messages} />
           )}

@@ -175,7 +175,7 @@ describe("phone-book import", () => {
     ).toBeOnTheScreen();
 
     await app.setPhoneState({ permissionAnswer: "granted" });
-    await pressButton("Retry");
+    await pressButton("Allow");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Léa Bernard");
   });

@@ -1,12 +1,13 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Easing, useWindowDimensions, View } from "react-native";
+import { Animated, Easing, View } from "react-native";
 
 import { Icon, ProgressRing, Text } from "~/components";
 import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useCountdownSeconds } from "~/hooks/useCountdownSeconds";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { useReduceMotion } from "~/hooks/useReduceMotion";
-import { breakpoints, useAppTheme } from "~/theme";
+import { useAppTheme } from "~/theme";
 
 const RING_SIZE = 252;
 const COMPACT_RING_SIZE = 200;
@@ -16,10 +17,7 @@ export function CountdownRing({ alert }) {
   const { t } = useTranslation("alert");
   const { colors } = useAppTheme();
   const isMotionReduced = useReduceMotion();
-  const size =
-    useWindowDimensions().height < breakpoints.shortWindowHeight
-      ? COMPACT_RING_SIZE
-      : RING_SIZE;
+  const size = useIsShortWindow() ? COMPACT_RING_SIZE : RING_SIZE;
   const secondCount = useCountdownSeconds(alert);
   const [progress] = useState(() => new Animated.Value(1));
   const { countdownEndsAtMs, countdownDurationMs } = alert;

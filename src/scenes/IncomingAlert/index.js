@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, EmptyState, Icon, Screen, Text } from "~/components";
 import { formatPhoneNumber } from "~/contacts/formatPhoneNumber";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { formatDateTime } from "~/i18n/formatTime";
 import { parseAlertText } from "~/remoteSiren/parseAlertText";
 import { sizes, spacing } from "~/theme";
@@ -15,6 +16,7 @@ export function IncomingAlert() {
   const { t, i18n } = useTranslation("sound");
   const incomingAlert = useIncomingAlert();
   const keyword = useAppStore("settings", (state) => state.sirenKeyword);
+  const isLargeText = useIsLargeText();
 
   if (incomingAlert === undefined) return <Screen gradient="sos" />;
   if (incomingAlert === null) {
@@ -54,7 +56,7 @@ export function IncomingAlert() {
             : t("incoming.unknownTitle")}
         </Text>
         <Text tone="onColor" align="center">
-          {details.filter(Boolean).join(" · ")}
+          {details.filter(Boolean).join(isLargeText ? "\n" : " · ")}
         </Text>
       </View>
       {body ? (

@@ -4,13 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button, useSnackbar } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { useRuntime } from "~/hooks/useRuntime";
 import { formatZonedTime } from "~/i18n/formatTime";
 import { createMapLink } from "~/location/mapLink";
 import { spacing } from "~/theme";
-
-// Below this window height the buttons share a row, which leaves room for the map.
-const MIN_STACKED_HEIGHT = 720;
 
 export function FixActions({ fix }) {
   const { t, i18n } = useTranslation("location");
@@ -18,8 +16,9 @@ export function FixActions({ fix }) {
   const { showSnackbar } = useSnackbar();
   const reportError = useErrorSnackbar(t("share.failed"));
   const isLocating = useAppStore("device", (state) => state.isLocating);
-  const { height, fontScale } = useWindowDimensions();
-  const isRow = height < MIN_STACKED_HEIGHT && fontScale <= 1;
+  const { fontScale } = useWindowDimensions();
+  // One row leaves room for the map.
+  const isRow = useIsShortWindow() && fontScale <= 1;
   const buttonStyle = isRow && styles.rowButton;
 
   function shareLocation() {

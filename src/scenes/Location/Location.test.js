@@ -115,7 +115,16 @@ describe("Location", () => {
     expect(screen.getByText("Finding your location…")).toBeOnTheScreen();
   });
 
-  it("labels a location from the IP address as approximate, also when shared", async () => {
+  it("labels a location from the IP address as approximate", async () => {
+    await openLocation({
+      position: null,
+      apiSwitches: { ipLocation: IP_LOCATION },
+    });
+
+    expect(screen.getByText("Approximate location")).toBeOnTheScreen();
+  });
+
+  it("shares a location from the IP address as approximate", async () => {
     const app = await openLocation({
       position: null,
       apiSwitches: { ipLocation: IP_LOCATION },
@@ -123,7 +132,6 @@ describe("Location", () => {
 
     await pressButton("Share location");
 
-    expect(screen.getByText("Approximate location")).toBeOnTheScreen();
     expect(app.phone.getState().sharedTexts[0]).toMatch(
       /^My approximate location/,
     );

@@ -146,17 +146,24 @@ describe("autosave", () => {
 });
 
 describe("the part count", () => {
-  it("warns only above 5 parts", async () => {
-    await openEditor({ settings: { includeLocation: false } });
+  it.each([
+    [650, 5, 0],
+    [800, 6, 1],
+  ])(
+    "for %i characters is %i, with %i warning(s)",
+    async (length, expectedPartCount, expectedWarningCount) => {
+      await openEditor({ settings: { includeLocation: false } });
 
-    await enterMessage("a".repeat(650));
-    expect(screen.getByText("About 5 texts per contact")).toBeOnTheScreen();
-    expect(screen.queryByText("This is a long message")).toBeNull();
+      await enterMessage("a".repeat(length));
 
-    await enterMessage("a".repeat(800));
-    expect(screen.getByText("About 6 texts per contact")).toBeOnTheScreen();
-    expect(screen.getByText("This is a long message")).toBeOnTheScreen();
-  });
+      expect(
+        screen.getByText(`About ${expectedPartCount} texts per contact`),
+      ).toBeOnTheScreen();
+      expect(screen.queryAllByText("This is a long message")).toHaveLength(
+        expectedWarningCount,
+      );
+    },
+  );
 
   it("warns about 2,000 characters, which a test alert sends whole", async () => {
     const text = "0123456789".repeat(200);

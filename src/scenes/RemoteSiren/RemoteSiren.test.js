@@ -179,10 +179,10 @@ describe("keyword", () => {
 });
 
 it.each([
-  [{ platform: "ios" }, "An iPhone can't sound the remote siren"],
+  [{ platform: "ios" }, "The remote siren can't sound on an iPhone"],
   [
     { permissions: { receiveSms: "unavailable" } },
-    "This version of Wayflare can't sound the remote siren",
+    "The remote siren can't sound in this version of Wayflare",
   ],
 ])("is unavailable with %j", async (phoneState, expectedText) => {
   await renderRemoteSiren(phoneState);
