@@ -6,6 +6,7 @@ import {
 } from "~/alert/selectors";
 import { isPending } from "~/delivery/delivery";
 import { formatClockTime } from "~/i18n/formatTime";
+import { isFreshFix } from "~/location/selectUsableFix";
 
 const END_APPEARANCES = {
   cancelled: { tone: "neutral", icon: "close-circle-outline" },
@@ -48,17 +49,23 @@ function getProgress(alert, alertedCount) {
   return "failed";
 }
 
+function getSentMessageName(fix, sentAt) {
+  if (!fix) return "sentWithoutLocation";
+  if (fix.source === "ip") return "sentWithApproximateLocation";
+  return isFreshFix(fix, Date.parse(sentAt))
+    ? "sentWithLocation"
+    : "sentWithOldLocation";
+}
+
 function describeSentAlert(alert, counts, { t, language }) {
   const [firstSentAt] = listFirstDeliveries(alert)
     .filter(({ state }) => state === "sent")
     .map(({ sentAt }) => sentAt)
     .sort();
-  const { fix } = alert.content;
-  const fixKey =
-    fix?.source === "ip" ? "sentWithApproximateLocation" : "sentWithLocation";
+  const messageName = getSentMessageName(alert.content.fix, firstSentAt);
   return {
     title: t(alert.testMode ? "summary.testSent" : "summary.alerted", counts),
-    message: t(`summary.${fix ? fixKey : "sentWithoutLocation"}`, {
+    message: t(`summary.${messageName}`, {
       time: formatClockTime(firstSentAt, language),
     }),
   };

@@ -25,6 +25,7 @@ export function EmergencyNumbersView({
   const isLargeText = useIsLargeText();
   const isShortWindow = useIsShortWindow();
   const code = currentCountry?.code ?? null;
+  const isUncertain = !currentCountry || currentCountry.isGuess;
   const isAlert = variant === "alert";
 
   const countryName = getCountryName(code, i18n.language) ?? t("unknown.title");
@@ -51,7 +52,7 @@ export function EmergencyNumbersView({
           {sourceText}
         </Text>
       </View>
-      {onPressCountry && !headerAction && (
+      {onPressCountry && (!headerAction || isUncertain) && (
         <Icon name="chevron-right" tone="muted" />
       )}
     </>

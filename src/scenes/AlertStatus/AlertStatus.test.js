@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Dimensions } from "react-native";
 
-import { CONTACTS } from "../../../dev/sampleData";
+import { CONTACTS, POSITIONS } from "../../../dev/sampleData";
 import { advanceTime, pressButton } from "../../../dev/testing/alertActions";
 import { renderAlert } from "../../../dev/testing/renderAlert";
 
@@ -30,6 +30,17 @@ describe("delivery states", () => {
       screen.getByLabelText(`Camille Martin, ${expectedRow}`),
     ).toBeOnTheScreen();
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it("does not present a 14-hour-old fix as the user's location", async () => {
+    const takenAt = new Date(Date.now() - 14 * 3_600_000).toISOString();
+
+    await renderAlert({
+      position: null,
+      location: { fix: { ...POSITIONS.lyon, countryCode: "FR", takenAt } },
+    });
+
+    expect(screen.getByText(/with an older location$/)).toBeOnTheScreen();
   });
 
   it("announces the result with each failure", async () => {
@@ -65,6 +76,10 @@ describe("while no message can go", () => {
 
   it.each([
     ["It goes as soon as you have signal", { hasSignal: false }],
+    [
+      "Check that airplane mode is off, or move into the open.",
+      { hasSignal: false },
+    ],
     ["It goes as soon as you are online", offlineEmail],
   ])("says: %s", async (expectedText, options) => {
     await renderAlert(options);

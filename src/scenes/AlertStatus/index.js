@@ -16,6 +16,7 @@ import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { CallForHelp } from "./CallForHelp";
 import { KeepOpenWarning } from "./KeepOpenWarning";
 import { LocationUpdates } from "./LocationUpdates";
+import { NoSignalHint } from "./NoSignalHint";
 import { SmsPermissionWarning } from "./SmsPermissionWarning";
 import { useStatusAnnouncement } from "./useStatusAnnouncement";
 
@@ -92,6 +93,7 @@ function AlertStatusView({ alert, onDone }) {
     >
       <AlertSummary alert={alert} />
       <KeepOpenWarning alert={alert} />
+      <NoSignalHint alert={alert} />
       {allClears.length > 0 && (
         <Section title={t("status.allClearSection")}>
           <DeliveryList deliveries={allClears}>
