@@ -1,4 +1,4 @@
-import { CONTACTS, createContact } from "../../dev/sampleData";
+import { CONTACTS, createContact, POSITIONS } from "../../dev/sampleData";
 import { expect, test } from "../support/fixtures";
 
 const MAYA = createContact({ name: "Maya", phone: "+33639980011" });
@@ -86,6 +86,18 @@ const STATUS_STATES = {
     smsOutcomeByPhone: { [MAYA.phone]: "delivered", [SAM.phone]: "rejected" },
   },
   "alert-no-signal": { contacts: [MAYA, LONG_NAME], hasSignal: false },
+  "alert-old-location": {
+    contacts: [MAYA],
+    networkCountryCode: null,
+    permissions: { location: "denied" },
+    location: {
+      fix: {
+        ...POSITIONS.lyon,
+        countryCode: "FR",
+        takenAt: new Date(Date.now() - 14 * 3_600_000).toISOString(),
+      },
+    },
+  },
   "alert-sms-denied": { contacts: [DAD], permissions: { sendSms: "denied" } },
   "alert-no-channel": {
     contacts: [CONTACTS.smsAndEmail],

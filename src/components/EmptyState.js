@@ -1,10 +1,14 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "~/hooks/useIsLargeText";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { radii, sizes, spacing, useAppTheme } from "~/theme";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+
+const COMPACT_ILLUSTRATION_SIZE = 96;
 
 export function EmptyState({
   icon,
@@ -17,16 +21,22 @@ export function EmptyState({
   children,
 }) {
   const { text, container } = useAppTheme().tones[tone];
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsShortWindow() || isLargeText;
+  const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : sizes.illustration;
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isCompact && styles.compact, style]}>
       <View
         aria-hidden
-        style={[styles.illustration, { backgroundColor: container }]}
+        style={[
+          styles.illustration,
+          { width: size, height: size, backgroundColor: container },
+        ]}
       >
         {isLoading ? (
           <ActivityIndicator size="large" color={text} />
         ) : (
-          <Icon name={icon} size={sizes.illustration / 2} color={text} />
+          <Icon name={icon} size={size / 2} color={text} />
         )}
       </View>
       <Text role="heading" variant="title" align="center">
@@ -51,9 +61,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  compact: { paddingVertical: spacing.sm },
   illustration: {
-    width: sizes.illustration,
-    height: sizes.illustration,
     alignItems: "center",
     justifyContent: "center",
     marginBottom: spacing.lg,

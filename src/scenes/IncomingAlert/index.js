@@ -12,6 +12,8 @@ import { sizes, spacing } from "~/theme";
 import { AlertActions } from "./AlertActions";
 import { useIncomingAlert } from "./useIncomingAlert";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export function IncomingAlert() {
   const { t, i18n } = useTranslation("sound");
   const incomingAlert = useIncomingAlert();
@@ -36,7 +38,7 @@ export function IncomingAlert() {
   // An alphanumeric sender id has an unverified `senderName` and no `senderPhone`.
   const isContact = Boolean(senderName && senderPhone);
   const phoneLabel = senderPhone && formatPhoneNumber(senderPhone);
-  const sender = senderName ?? phoneLabel;
+  const sender = senderName ?? phoneLabel?.replaceAll(" ", NO_BREAK_SPACE);
   const details = [
     senderName && phoneLabel,
     formatDateTime(receivedAt, i18n.language),
