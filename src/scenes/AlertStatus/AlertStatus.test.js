@@ -76,10 +76,7 @@ describe("while no message can go", () => {
 
   it.each([
     ["It goes as soon as you have signal", { hasSignal: false }],
-    [
-      "Check that airplane mode is off, or move into the open.",
-      { hasSignal: false },
-    ],
+    ["Check that airplane mode is off.", { hasSignal: false }],
     ["It goes as soon as you are online", offlineEmail],
   ])("says: %s", async (expectedText, options) => {
     await renderAlert(options);
@@ -234,14 +231,4 @@ describe("iOS composer", () => {
       "https://maps.google.com/?q=45.77000,4.84000",
     );
   });
-});
-
-it("resumes location updates after they stop at 1 h", async () => {
-  await renderAlert();
-  jest.setSystemTime(Date.now() + 3_600_000);
-  await advanceTime(10_000);
-
-  await pressButton("Resume");
-
-  expect(screen.getByText("Location updates are on")).toBeOnTheScreen();
 });

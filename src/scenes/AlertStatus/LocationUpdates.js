@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { getLocationUpdateState, listFirstDeliveries } from "~/alert/selectors";
-import { Button, Card, ListRow, useSnackbar } from "~/components";
+import { Banner, Button, Card, ListRow, useSnackbar } from "~/components";
 import { hasLeftPhone, isDirectSms } from "~/delivery/delivery";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useLocationAccessProblem } from "~/hooks/useLocationAccessProblem";
 import { useNow } from "~/hooks/useNow";
 import { useRuntime } from "~/hooks/useRuntime";
 import { formatClockTime } from "~/i18n/formatTime";
@@ -26,8 +27,18 @@ export function LocationUpdates({ alert }) {
     useAppStore("settings"),
     useNow(10_000),
   );
+  const accessProblem = useLocationAccessProblem();
   const reachedDeliveries = listFirstDeliveries(alert).filter(hasLeftPhone);
   if (updateState === "off" || reachedDeliveries.length === 0) return null;
+  if (accessProblem) {
+    return (
+      <Banner
+        tone="warning"
+        {...accessProblem}
+        message={t("updates.noAccess")}
+      />
+    );
+  }
 
   const mode = getUpdateMode(
     reachedDeliveries,

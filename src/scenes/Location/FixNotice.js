@@ -2,16 +2,15 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useLocationAccessProblem } from "~/hooks/useLocationAccessProblem";
 import { formatDateTime } from "~/i18n/formatTime";
 import { isFreshFix } from "~/location/selectUsableFix";
-
-import { useAccessProblem } from "./useAccessProblem";
 
 /** Says why `fix` may not be where the user is now, if there is a reason. */
 export function FixNotice({ fix, nowMs }) {
   const { t, i18n } = useTranslation("location");
   const isOnline = useAppStore("device", (state) => state.isOnline);
-  const accessProblem = useAccessProblem();
+  const accessProblem = useLocationAccessProblem();
 
   if (fix.source === "ip") {
     return (

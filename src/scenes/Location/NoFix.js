@@ -2,15 +2,14 @@ import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState, Screen } from "~/components";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useLocationAccessProblem } from "~/hooks/useLocationAccessProblem";
 import { useRuntime } from "~/hooks/useRuntime";
-
-import { useAccessProblem } from "./useAccessProblem";
 
 export function NoFix() {
   const { t } = useTranslation("location");
   const { locator } = useRuntime();
   const isLocating = useAppStore("device", (state) => state.isLocating);
-  const accessProblem = useAccessProblem();
+  const accessProblem = useLocationAccessProblem();
 
   const searchingState = {
     isLoading: true,

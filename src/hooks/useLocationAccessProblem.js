@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { useAppStore } from "~/hooks/useAppStore";
-import { useErrorSnackbar } from "~/hooks/useErrorSnackbar";
-import { useRuntime } from "~/hooks/useRuntime";
+import { useAppStore } from "./useAppStore";
+import { useErrorSnackbar } from "./useErrorSnackbar";
+import { useRuntime } from "./useRuntime";
 
 /** Returns `{ icon, title, message, action }` for a missing permission or a disabled location service, or null. */
-export function useAccessProblem() {
+export function useLocationAccessProblem() {
   const { t } = useTranslation("location");
   const { services, deviceMonitor } = useRuntime();
   const reportError = useErrorSnackbar(t("readiness:settingsFailed"));
