@@ -1,7 +1,9 @@
-import { GSM, split, UNICODE } from "split-sms";
+import { getCharCount, isGsmChar } from "@trt2/gsm-charset-utils";
 
 /** The largest single message. It leaves room in the budget for a location update. */
 export const MAX_MESSAGE_PART_COUNT = 25;
+// The remaining part is for the prefix of a numbered message.
+const CHUNK_PART_COUNT = MAX_MESSAGE_PART_COUNT - 1;
 
 const TYPOGRAPHIC_REPLACEMENTS = [
   [/[\u2018\u2019\u201a\u2032]/g, "'"],
@@ -10,13 +12,6 @@ const TYPOGRAPHIC_REPLACEMENTS = [
   [/\u2026/g, "..."],
   [/[\t\u00a0\u2009\u202f]/g, " "],
 ];
-
-// split-sms searches its table for every character, so only the distinct ones are checked.
-function isGsmText(text) {
-  return (
-    split([...new Set(text)].join(""), { summary: true }).characterSet === GSM
-  );
-}
 
 function replaceTypography(text) {
   return TYPOGRAPHIC_REPLACEMENTS.reduce(
@@ -29,43 +24,49 @@ function replaceTypography(text) {
 // is replaced when that makes the whole text GSM-7.
 function chooseEncoding(text) {
   const plainText = replaceTypography(text);
-  return isGsmText(plainText)
-    ? { sentText: plainText, characterset: GSM }
-    : { sentText: text, characterset: UNICODE };
+  const plainCounts = getCharCount(plainText);
+  return plainCounts.encoding === "GSM"
+    ? { sentText: plainText, ...plainCounts }
+    : { sentText: text, ...getCharCount(text) };
 }
 
 /** Returns the text as it is sent, and its part count. */
 export function prepareSms(text) {
-  const { sentText, characterset } = chooseEncoding(text);
-  return {
-    text: sentText,
-    partCount: split(sentText, { summary: true, characterset }).parts.length,
-  };
+  const { sentText, msgCount } = chooseEncoding(text);
+  return { text: sentText, partCount: msgCount };
 }
 
 /** Removes the accents that GSM-7 lacks, and any other character outside it. */
 export function reduceToGsm(text) {
   return [...replaceTypography(text)]
     .map((character) =>
-      isGsmText(character) ? character : character.normalize("NFD")[0],
+      isGsmChar(character) ? character : character.normalize("NFD")[0],
     )
-    .filter(isGsmText)
+    .filter(isGsmChar)
     .join("")
     .trim();
 }
 
+/** Returns a start of `text` that has at most `maxLength` code units and `CHUNK_PART_COUNT` parts. */
+function takeChunk(text, maxLength) {
+  const splitsSurrogatePair = text.codePointAt(maxLength - 1) > 0xffff;
+  const chunk = text.slice(0, splitsSurrogatePair ? maxLength - 1 : maxLength);
+  const { msgCount } = getCharCount(chunk);
+  // Characters such as "€" take two units of a part.
+  return msgCount <= CHUNK_PART_COUNT
+    ? chunk
+    : takeChunk(text, Math.floor((chunk.length * CHUNK_PART_COUNT) / msgCount));
+}
+
 /** Splits `text` into messages that each fit `MAX_MESSAGE_PART_COUNT` parts with a short prefix. */
 export function splitIntoChunks(text) {
-  const { sentText, characterset } = chooseEncoding(text);
-  const parts = split(sentText, { characterset }).parts.map(
-    (part) => part.content,
-  );
-  const partsPerChunk = MAX_MESSAGE_PART_COUNT - 1;
-  return Array.from(
-    { length: Math.ceil(parts.length / partsPerChunk) },
-    (_, chunkIndex) =>
-      parts
-        .slice(chunkIndex * partsPerChunk, (chunkIndex + 1) * partsPerChunk)
-        .join(""),
-  );
+  const { sentText, charsPerSegment } = chooseEncoding(text);
+  const chunks = [];
+  let remainingText = sentText;
+  while (remainingText) {
+    const chunk = takeChunk(remainingText, CHUNK_PART_COUNT * charsPerSegment);
+    chunks.push(chunk);
+    remainingText = remainingText.slice(chunk.length);
+  }
+  return chunks;
 }
