@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -32,7 +32,9 @@ export function useContactForm({ contactId, draft, onSaved }) {
       contacts.find(({ id }) => id === contactId),
       homeRegion,
     ),
-    resolver: valibotResolver(createContactSchema({ contacts, contactId, t })),
+    resolver: standardSchemaResolver(
+      createContactSchema({ contacts, contactId, t }),
+    ),
   });
   const { setValue, trigger } = form;
 

@@ -1,11 +1,14 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 
 import { classifySignInError } from "~/account/classifySignInError";
 
 /** The form of one sign-in step. A rejection of `sendRequest(values)` becomes a form error. */
 export function useSignInStep({ schema, defaultValues, sendRequest }) {
-  const form = useForm({ resolver: valibotResolver(schema), defaultValues });
+  const form = useForm({
+    resolver: standardSchemaResolver(schema),
+    defaultValues,
+  });
   const { errors, isSubmitting } = form.formState;
 
   function showError(error) {

@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -27,7 +27,7 @@ export function PhotoRecipients() {
   const { stores } = useRuntime();
   const recipients = useAppStore("settings", (state) => state.photoRecipients);
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: valibotResolver(createRecipientFormSchema(recipients)),
+    resolver: standardSchemaResolver(createRecipientFormSchema(recipients)),
     defaultValues: { addresses: "" },
   });
   const { isDirty } = formState;

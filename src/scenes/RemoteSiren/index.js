@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
@@ -28,7 +28,9 @@ import { DEFAULT_SIREN_KEYWORD } from "~/stores/schemas";
 
 import { ReceiverSettings } from "./ReceiverSettings";
 
-const resolver = valibotResolver(v.object({ keyword: sirenKeywordSchema }));
+const resolver = standardSchemaResolver(
+  v.object({ keyword: sirenKeywordSchema }),
+);
 const KEYWORD_LIMITS = { min: MIN_KEYWORD_LENGTH, max: MAX_KEYWORD_LENGTH };
 
 export function RemoteSiren() {
