@@ -40,6 +40,7 @@ export function ConfirmDialog({
       >
         <ScrollView
           tabIndex={0}
+          persistentScrollbar
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
         >

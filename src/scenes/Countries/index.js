@@ -102,5 +102,5 @@ export function Countries() {
 
 const styles = StyleSheet.create({
   letter: { padding: spacing.xs, paddingBottom: spacing.sm },
-  noMatch: { flexGrow: 0 },
+  noMatch: { flexGrow: 0, paddingVertical: spacing.xl },
 });
