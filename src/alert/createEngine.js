@@ -9,6 +9,7 @@ import {
   LOCATION_WAIT_MS,
   planCountdown,
 } from "./createCountdown";
+import { createLocationCorrection } from "./createLocationCorrection";
 import { createLocationUpdates } from "./createLocationUpdates";
 import { createSendingStarter } from "./createSendingStarter";
 import {
@@ -165,6 +166,7 @@ export function createEngine(dependencies) {
   return {
     tasks: [
       createCountdown({ ...dependencies, prepareAlert, startSending }),
+      createLocationCorrection(dependencies),
       sendUpdates,
       cleanUpAlerts,
       createTestModeExpiry(stores.settings),

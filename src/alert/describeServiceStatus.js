@@ -8,7 +8,9 @@ import {
   selectAlerts,
 } from "./selectors";
 
-function getBodyKey(alert, settings) {
+function getBodyKey(alert, stores) {
+  const settings = stores.settings.getState();
+  const { permissions, isLocationServiceEnabled } = stores.device.getState();
   const { deliveries, updates } = alert;
   if (
     deliveries.some(
@@ -18,7 +20,10 @@ function getBodyKey(alert, settings) {
     return "waitingForSignal";
   if (deliveries.some(isPending)) return "sending";
   if (deliveries.some(({ state }) => state === "failed")) return "failed";
-  if (settings.includeLocation && updates?.lastFix === null) return "locating";
+  if (!settings.includeLocation) return "sending";
+  if (permissions.location !== "granted" || !isLocationServiceEnabled)
+    return "noLocationAccess";
+  if (updates?.lastFix === null) return "locating";
   return getLocationUpdateState(alert, settings, Date.now()) === "on"
     ? "updating"
     : "sending";
@@ -50,7 +55,7 @@ export function describeServiceStatus({ stores, i18n }) {
       alert.endedAt === null
         ? t("progress", { alertedCount, count: contactCount })
         : t("finishing"),
-    body: t(getBodyKey(alert, stores.settings.getState())),
+    body: t(getBodyKey(alert, stores)),
     cancelAction: null,
     countdownEndsAtMs: null,
   };

@@ -20,7 +20,7 @@ import { createScheduler } from "./createScheduler";
 import { logError } from "./logError";
 import { waitAtMost } from "./waitAtMost";
 
-// A hung device query must not hold up a countdown that is already due.
+// A hung device query must not delay a countdown or a text that is already due.
 const DEVICE_STATUS_TIMEOUT_MS = 500;
 
 /** Builds one app instance from its device services. It needs no mounted screen. */
@@ -93,6 +93,15 @@ export function createRuntime(services) {
     scheduler.rearmWakeUp();
   }
 
+  // The network's country is read first, because it can invalidate a queued alert's location.
+  async function handleServiceRestored() {
+    await waitAtMost(
+      deviceMonitor.refreshTelephony().catch(logError),
+      DEVICE_STATUS_TIMEOUT_MS,
+    );
+    queue.handleConnectivityReturn();
+  }
+
   function handleForegroundChange(isForeground) {
     scheduler.requestPass();
     if (!isForeground) return;
@@ -124,7 +133,7 @@ export function createRuntime(services) {
       services.network.onChange((isOnline) =>
         stores.device.setState({ isOnline }),
       ),
-      services.telephony.onServiceRestored(queue.handleConnectivityReturn),
+      services.telephony.onServiceRestored(handleServiceRestored),
       services.sms.onReport(queue.readSmsReports),
       services.lifecycle.onChange(handleForegroundChange),
       subscribeRemoteSiren(core),

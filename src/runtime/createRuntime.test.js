@@ -71,6 +71,15 @@ describe("foreground service", () => {
     );
   });
 
+  it("promises no updates without location access", async () => {
+    const app = await startAlertScenario({
+      permissions: { location: "denied" },
+    });
+    expect(app.phone.getState().serviceStatus.body).toBe(
+      "Your location can't be read. Open Wayflare to turn it on.",
+    );
+  });
+
   it("stops when nothing is left to send", async () => {
     const app = await startAlertScenario({ settings: WITHOUT_UPDATES });
     expect(app.phone.getState().serviceStatus).toBeNull();
