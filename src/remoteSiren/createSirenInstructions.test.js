@@ -4,6 +4,8 @@ import { createTestRuntime } from "../../dev/testing/createTestRuntime";
 import { createSirenInstructions } from "./createSirenInstructions";
 import { sirenKeywordSchema } from "./sirenKeyword";
 
+beforeEach(() => jest.useFakeTimers());
+
 describe.each(["en", "fr"])("in %s", (language) => {
   async function createText(keyword) {
     const { i18n } = await createTestRuntime();

@@ -45,8 +45,6 @@ export function createUserActions(phone) {
       return phone.sendCommand({ type: "trigger", id, source: "notification" });
     },
 
-    swipeSosNotification: () => setState({ sosNotification: null }),
-
     tapCancelAction() {
       const cancelAction = getState().serviceStatus?.cancelAction;
       if (!cancelAction) {
@@ -84,7 +82,5 @@ export function createUserActions(phone) {
         },
       });
     },
-
-    closeComposer: (composerResult) => setState({ composerResult }),
   };
 }

@@ -46,7 +46,7 @@ const CONDITIONS = {
   smsOutcome: "sent",
   smsReportDelayMs: 0,
   /**
-   * "sent", "cancelled", "unknown", "error", or "open" until `closeComposer`.
+   * "sent", "cancelled", "unknown", "error", or "open" until it is set to one of those.
    * Android's composer reports "unknown" for each of the first three.
    */
   composerResult: "sent",

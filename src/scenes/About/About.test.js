@@ -2,6 +2,8 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { renderApp } from "../../../dev/testing/renderApp";
 
+beforeEach(() => jest.useFakeTimers());
+
 it("shows the app's version", async () => {
   const app = await renderApp({ route: "About" });
 

@@ -21,6 +21,8 @@ async function searchCountry(text, expectedCode) {
   return within(screen.getByTestId(`country-${expectedCode}`));
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe("Countries", () => {
   it('lists Japan with its three numbers for "jap"', async () => {
     await renderApp({ route: "Countries" });

@@ -14,7 +14,6 @@ const DEFAULT_TEXT =
   "I need help. Please call me now, and call the police if I don't answer.";
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const getPreview = () => screen.getByTestId("message-preview");
 const getTextField = () => screen.getByLabelText("Your emergency message");

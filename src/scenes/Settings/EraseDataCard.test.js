@@ -6,10 +6,7 @@ import { renderApp } from "../../../dev/testing/renderApp";
 import { getContacts, sendAlert } from "../../../dev/testing/settingsSteps";
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 function openSettings() {
   return renderApp({

@@ -15,7 +15,6 @@ import {
 } from "../../../dev/testing/settingsSteps";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2026-01-10T20:47:00Z") }));
-afterEach(() => jest.useRealTimers());
 
 function openSettings(options) {
   return renderApp({

@@ -3,6 +3,8 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { CONTACTS } from "../../../dev/sampleData";
 import { renderApp } from "../../../dev/testing/renderApp";
 
+beforeEach(() => jest.useFakeTimers());
+
 it.each([
   [/^Readiness check/, "Readiness", {}],
   [/^History/, "History", {}],

@@ -6,7 +6,6 @@ import { renderApp } from "../../../dev/testing/renderApp";
 import { getSentTexts, sendAlert } from "../../../dev/testing/settingsSteps";
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const toggleRecipient = (name) =>
   userEvent.press(screen.getByRole("checkbox", { name }));
