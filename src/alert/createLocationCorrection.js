@@ -1,10 +1,17 @@
 import { getCountry } from "~/countries/countries";
-import { predatesJourney } from "~/location/selectUsableFix";
+import { hasLeftPhone } from "~/delivery/delivery";
+import { isOldFixFromOtherCountry } from "~/location/selectUsableFix";
 
 import { listFirstDeliveries, selectAlerts } from "./selectors";
 
+// Once one message has left, the content stays as it is, so that the history shows what was sent.
+const isUnsent = (alert) =>
+  listFirstDeliveries(alert).every(
+    (delivery) => delivery.state !== "sending" && !hasLeftPhone(delivery),
+  );
+
 /**
- * Returns the task that removes a fix from queued alerts once a mobile network contradicts it.
+ * Returns the task that removes a fix from unsent alerts once a mobile network contradicts it.
  * An alert raised in airplane mode can capture a fix from before the flight.
  */
 export function createLocationCorrection({ stores, outbox }) {
@@ -12,8 +19,12 @@ export function createLocationCorrection({ stores, outbox }) {
   const hasOutdatedFix = (alert, device) =>
     alert.endedAt === null &&
     alert.content?.fix &&
-    predatesJourney(alert.content.fix, device, Date.parse(alert.sendingAt)) &&
-    listFirstDeliveries(alert).some(({ state }) => state === "queued");
+    isOldFixFromOtherCountry(
+      alert.content.fix,
+      device,
+      Date.parse(alert.sendingAt),
+    ) &&
+    isUnsent(alert);
 
   return function correctLocations() {
     const device = stores.device.getState();

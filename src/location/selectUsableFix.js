@@ -25,7 +25,7 @@ export function isFreshFix(fix, nowMs) {
 }
 
 /** Tells whether `fix` is over 1 h old and in another country than the mobile network's. */
-export function predatesJourney(fix, device, nowMs) {
+export function isOldFixFromOtherCountry(fix, device, nowMs) {
   return (
     getAgeMs(fix, nowMs) > TRAVEL_MIN_AGE_MS && contradictsNetwork(fix, device)
   );
@@ -48,7 +48,7 @@ function isUsableIpFix(ipFix, device, nowMs) {
 
 /** Returns the fix that may be shown and sent, or null. `location` and `device` are store states. */
 export function selectUsableFix({ location: { fix, ipFix }, device, nowMs }) {
-  if (fix && !predatesJourney(fix, device, nowMs)) return fix;
+  if (fix && !isOldFixFromOtherCountry(fix, device, nowMs)) return fix;
   if (ipFix && isUsableIpFix(ipFix, device, nowMs)) return ipFix;
   return null;
 }

@@ -1,6 +1,10 @@
 import { shallow } from "zustand/shallow";
 
 import { logError } from "./logError";
+import { waitAtMost } from "./waitAtMost";
+
+// A hung device query must not delay a countdown or a message that is already due.
+export const DEVICE_STATUS_TIMEOUT_MS = 500;
 
 const PERMISSION_NAMES = [
   "location",
@@ -19,6 +23,7 @@ const runRefreshers = (refreshers) =>
 /** Mirrors the phone's state into the device store. */
 export function createDeviceMonitor({ services, stores }) {
   const { getState } = stores.device;
+  let isOnlineReported = getState().isOnline;
 
   // Every change of a store runs the scheduler's tasks, and most queries repeat their last answer.
   function setState(changes) {
@@ -36,8 +41,18 @@ export function createDeviceMonitor({ services, stores }) {
     setState(await services.telephony.getStatus());
   }
 
+  /** Precedes the release of queued messages, since a new country can invalidate their location. */
+  const waitForNetworkCountry = () =>
+    waitAtMost(refreshTelephony().catch(logError), DEVICE_STATUS_TIMEOUT_MS);
+
+  async function storeConnectivity(isOnline) {
+    isOnlineReported = isOnline;
+    if (isOnline && !getState().isOnline) await waitForNetworkCountry();
+    setState({ isOnline: isOnlineReported });
+  }
+
   async function refreshConnectivity() {
-    setState({ isOnline: await services.network.isOnline() });
+    await storeConnectivity(await services.network.isOnline());
   }
 
   async function refreshPermission(name) {
@@ -73,6 +88,8 @@ export function createDeviceMonitor({ services, stores }) {
   return {
     refreshTelephony,
     refreshConnectivity,
+    storeConnectivity,
+    waitForNetworkCountry,
 
     refreshTriggerStatus: () => runRefreshers(triggerRefreshers),
 

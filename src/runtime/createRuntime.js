@@ -15,13 +15,13 @@ import { createPersistence } from "~/stores/createPersistence";
 import { createStores } from "~/stores/createStores";
 import { createTriggerSync } from "~/triggers/syncTriggers";
 
-import { createDeviceMonitor } from "./createDeviceMonitor";
+import {
+  createDeviceMonitor,
+  DEVICE_STATUS_TIMEOUT_MS,
+} from "./createDeviceMonitor";
 import { createScheduler } from "./createScheduler";
 import { logError } from "./logError";
 import { waitAtMost } from "./waitAtMost";
-
-// A hung device query must not delay a countdown or a text that is already due.
-const DEVICE_STATUS_TIMEOUT_MS = 500;
 
 /** Builds one app instance from its device services. It needs no mounted screen. */
 export function createRuntime(services) {
@@ -93,12 +93,8 @@ export function createRuntime(services) {
     scheduler.rearmWakeUp();
   }
 
-  // The network's country is read first, because it can invalidate a queued alert's location.
-  async function handleServiceRestored() {
-    await waitAtMost(
-      deviceMonitor.refreshTelephony().catch(logError),
-      DEVICE_STATUS_TIMEOUT_MS,
-    );
+  async function handleConnectivityReturn() {
+    await deviceMonitor.waitForNetworkCountry();
     queue.handleConnectivityReturn();
   }
 
@@ -106,7 +102,7 @@ export function createRuntime(services) {
     scheduler.requestPass();
     if (!isForeground) return;
     applyLanguage();
-    queue.handleConnectivityReturn();
+    handleConnectivityReturn();
     resumePendingTasks();
     triggerSync.applyTriggers();
   }
@@ -130,10 +126,8 @@ export function createRuntime(services) {
         ({ isOnline }, previous) =>
           isOnline && !previous.isOnline && queue.handleConnectivityReturn(),
       ),
-      services.network.onChange((isOnline) =>
-        stores.device.setState({ isOnline }),
-      ),
-      services.telephony.onServiceRestored(handleServiceRestored),
+      services.network.onChange(deviceMonitor.storeConnectivity),
+      services.telephony.onServiceRestored(handleConnectivityReturn),
       services.sms.onReport(queue.readSmsReports),
       services.lifecycle.onChange(handleForegroundChange),
       subscribeRemoteSiren(core),
