@@ -51,8 +51,8 @@ export function reduceToGsm(text) {
 function takeChunk(text, maxLength) {
   const splitsSurrogatePair = text.codePointAt(maxLength - 1) > 0xffff;
   const chunk = text.slice(0, splitsSurrogatePair ? maxLength - 1 : maxLength);
-  const { msgCount } = getCharCount(chunk);
-  // Characters such as "€" take two units of a part.
+  const { msgCount } = chooseEncoding(chunk);
+  // Characters such as "€" and "…" take several units of a part.
   return msgCount <= CHUNK_PART_COUNT
     ? chunk
     : takeChunk(text, Math.floor((chunk.length * CHUNK_PART_COUNT) / msgCount));

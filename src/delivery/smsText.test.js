@@ -7,7 +7,7 @@ import { prepareSms, reduceToGsm, splitIntoChunks } from "./smsText";
 const mixedText = fc
   .array(
     fc.tuple(
-      fc.constantFrom("a", "é", "€", "’", "я", "😀"),
+      fc.constantFrom("a", "é", "€", "’", "…", "я", "😀"),
       fc.integer({ min: 1, max: 3000 }),
     ),
     { minLength: 1, maxLength: 4 },
