@@ -1,5 +1,6 @@
 import { Contact, ContactField } from "expo-contacts";
 import { presentContactPickerAsync } from "expo-contacts/legacy";
+import { File } from "expo-file-system";
 
 import { isAndroid } from "./wayflareAndroid";
 
@@ -31,6 +32,10 @@ async function pickAndroidContact() {
 async function pickIosContact() {
   const contact = await presentContactPickerAsync();
   if (!contact) return null;
+  // The picker copies the contact's pictures to the app's cache.
+  for (const picture of [contact.image, contact.rawImage]) {
+    if (picture?.uri) new File(picture.uri).delete();
+  }
   const { firstName, lastName, company, phoneNumbers, emails } = contact;
   return {
     name: [firstName, lastName].filter(Boolean).join(" ") || (company ?? ""),

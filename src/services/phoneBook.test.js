@@ -1,5 +1,6 @@
 import { Contact } from "expo-contacts";
 import { presentContactPickerAsync } from "expo-contacts/legacy";
+import { File } from "expo-file-system";
 import { Platform } from "react-native";
 
 import { phoneBook } from "./phoneBook";
@@ -12,6 +13,7 @@ jest.mock("expo-contacts", () => ({
 jest.mock("expo-contacts/legacy", () => ({
   presentContactPickerAsync: jest.fn(),
 }));
+jest.mock("expo-file-system", () => ({ File: jest.fn() }));
 
 const EXPECTED_CONTACT = {
   name: "Robin Clarke",
@@ -63,6 +65,22 @@ if (Platform.OS === "android") {
     });
 
     expect(await phoneBook.pickContact()).toEqual(EXPECTED_CONTACT);
+  });
+
+  it("deletes the pictures that the picker has cached", async () => {
+    const deletedUris = [];
+    File.mockImplementation((uri) => ({ delete: () => deletedUris.push(uri) }));
+    presentContactPickerAsync.mockResolvedValue({
+      image: { uri: "file:///cache/thumbnail.png" },
+      rawImage: { uri: "file:///cache/picture.png" },
+    });
+
+    await phoneBook.pickContact();
+
+    expect(deletedUris).toEqual([
+      "file:///cache/thumbnail.png",
+      "file:///cache/picture.png",
+    ]);
   });
 
   it.each([
