@@ -113,7 +113,10 @@ def test_stopped_photo_worker_delays_no_code_or_alert(stack, sender, recipient):
 
 def test_logs_hold_no_code_token_message_or_coordinate(stack, recipient):
     sender = sign_in(stack, "private@example.com")
-    wait_until_sent(sender, post_alert(sender, recipient))
+    with stack.interrupt_service("smtp"):
+        mail_id = post_alert(sender, recipient)
+        wait_until(lambda: "was not sent" in stack.services["alerts"].log_path.read_text())
+    wait_until_sent(sender, mail_id)
     code_mail = stack.inbox.find_messages("private@example.com")[0].excerpt
     code = next(line for line in code_mail.splitlines() if line.isdecimal())
 
