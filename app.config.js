@@ -14,7 +14,6 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: `${IMAGE_DIRECTORY}/icon.png`,
-  // App Store Connect requires a text for each protected API in the binary, even an unused one.
   locales: {
     en: { ios: permissionTexts.en },
     fr: { ios: permissionTexts.fr },
@@ -37,6 +36,7 @@ module.exports = {
     config: { usesNonExemptEncryption: false },
     infoPlist: { LSApplicationQueriesSchemes: ["tel"] },
   },
+  // App Store Connect requires the microphone and motion texts below, although neither API is used.
   plugins: [
     "./plugins/withAllLanguages",
     "./plugins/withApiUrlCheck",
