@@ -49,6 +49,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The first test of a file also pays for transforming React Native.
   testTimeout: 120_000,
+  // A worker's heap grows with each test file, and a large one is too slow to exit.
+  workerIdleMemoryLimit: "800MB",
   projects: [
     {
       ...sharedOptions,
