@@ -73,7 +73,12 @@ export const STORE_SCHEMAS = {
   engine: v.object({
     seenTriggerIds: v.optional(v.array(v.string()), []),
     smsUsage: v.optional(
-      v.array(v.object({ atMs: v.number(), partCount: v.number() })),
+      v.array(
+        v.object({
+          atMs: v.number(),
+          partCount: v.pipe(v.number(), v.integer()),
+        }),
+      ),
       [],
     ),
   }),
