@@ -7,6 +7,8 @@ const LINE_LENGTH = 26;
  * line at `fontScale`. Text layout would otherwise break it at an arbitrary character.
  */
 export function addEmailBreaks(text, fontScale) {
+  // Every Text calls this at each render, and few hold an address.
+  if (!text.includes("@")) return text;
   const isTooLong = ({ length }) => length > LINE_LENGTH / fontScale;
   const splitAtDots = (part) => (isTooLong(part) ? part.split(/(?=\.)/) : part);
   return text.replace(/\S+/g, (word) =>
