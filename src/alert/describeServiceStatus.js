@@ -1,4 +1,4 @@
-import { isPending } from "~/delivery/delivery";
+import { isPending, isWaitingForSignal } from "~/delivery/delivery";
 
 import {
   countAlertedContacts,
@@ -12,12 +12,7 @@ function getBodyKey(alert, stores) {
   const settings = stores.settings.getState();
   const { permissions, isLocationServiceEnabled } = stores.device.getState();
   const { deliveries, updates } = alert;
-  if (
-    deliveries.some(
-      ({ state, error }) => state === "queued" && error === "noService",
-    )
-  )
-    return "waitingForSignal";
+  if (deliveries.some(isWaitingForSignal)) return "waitingForSignal";
   if (deliveries.some(isPending)) return "sending";
   if (deliveries.some(({ state }) => state === "failed")) return "failed";
   if (!settings.includeLocation) return "sending";

@@ -65,6 +65,9 @@ export const isFollowUp = (delivery) => FOLLOW_UP_KINDS.includes(delivery.kind);
 export const isPending = (delivery) =>
   delivery.state === "queued" || delivery.state === "sending";
 
+export const isWaitingForSignal = (delivery) =>
+  delivery.state === "queued" && delivery.error === "noService";
+
 /** Tells whether the queue still has to send `delivery`, or to cancel it on the server. */
 export const hasOpenOutcome = (delivery) =>
   isPending(delivery) || Boolean(delivery.isCancelRequested);

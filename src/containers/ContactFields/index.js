@@ -9,6 +9,7 @@ import { spacing } from "~/theme";
 import { ChannelFields } from "./ChannelFields";
 import { PhoneField } from "./PhoneField";
 
+export { PhoneBookButton } from "./PhoneBookButton";
 export { useContactForm } from "./useContactForm";
 export { usePhoneBookImport } from "./usePhoneBookImport";
 

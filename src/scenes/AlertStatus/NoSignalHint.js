@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "~/components";
+import { isWaitingForSignal } from "~/delivery/delivery";
 
 export function NoSignalHint({ alert }) {
   const { t } = useTranslation("alert");
-  const isAwaitingSignal = alert.deliveries.some(
-    ({ state, error }) => state === "queued" && error === "noService",
-  );
-  if (!isAwaitingSignal) return null;
+  if (!alert.deliveries.some(isWaitingForSignal)) return null;
   return <Banner icon="airplane" message={t("status.noSignalHint")} />;
 }

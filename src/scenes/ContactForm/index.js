@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, IconButton, Screen, useDiscardGuard } from "~/components";
 import {
   ContactFields,
+  PhoneBookButton,
   useContactForm,
   usePhoneBookImport,
 } from "~/containers/ContactFields";
@@ -59,15 +60,7 @@ export function ContactForm({ navigation, route }) {
         />
       }
     >
-      {!contactId && !draft && (
-        <Button
-          variant="tonal"
-          size="compact"
-          icon="contacts-outline"
-          label={t("phoneBook.choose")}
-          onPress={openPhoneBook}
-        />
-      )}
+      {!contactId && !draft && <PhoneBookButton onPress={openPhoneBook} />}
       {phoneBookPrompts}
       <ContactFields form={form} />
       {discardDialog}

@@ -6,6 +6,7 @@ import { Keyboard } from "react-native";
 import { Button, useDiscardGuard } from "~/components";
 import {
   ContactFields,
+  PhoneBookButton,
   useContactForm,
   usePhoneBookImport,
 } from "~/containers/ContactFields";
@@ -45,13 +46,7 @@ export function ContactStep({ steps }) {
         <SavedContacts contacts={contacts} />
       ) : (
         <>
-          <Button
-            variant="tonal"
-            size="compact"
-            icon="contacts-outline"
-            label={t("phoneBook.choose")}
-            onPress={openPhoneBook}
-          />
+          <PhoneBookButton onPress={openPhoneBook} />
           {phoneBookPrompts}
           <ContactFields form={form} hasChannelOptions={false} />
         </>
